@@ -1,0 +1,36 @@
+import { openNudge } from './reminders';
+import type { Rule } from './rule';
+
+/**
+ * Moves what is being timed along with a clock that was set back, so the timer
+ * neither drops nor freezes, and the nudge stays a minute after its switch.
+ * A change made while the app was closed has no known size (`setBackMs` is 0)
+ * and shows only as an instant in the future.
+ */
+export function followClock(setBackMs: number): Rule {
+  return (workspace, { now }) => {
+    const { session, lastSwitch } = workspace;
+    const moves = (instant: number) => setBackMs > 0 || instant > now;
+
+    const sessions =
+      session && moves(session.startedAt)
+        ? [
+            {
+              ...session,
+              startedAt: Math.min(session.startedAt - setBackMs, now),
+            },
+          ]
+        : [];
+
+    const switches = [];
+    if (lastSwitch && openNudge(workspace) && moves(lastSwitch.at)) {
+      const at = lastSwitch.at - setBackMs;
+      // Still ahead means that it may have been sent already, and it is never sent twice.
+      switches.push({ ...lastSwitch, at, nudgeDismissed: at > now });
+    }
+
+    return sessions.length + switches.length > 0
+      ? { sessions, switches }
+      : null;
+  };
+}

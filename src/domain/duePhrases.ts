@@ -1,0 +1,122 @@
+import { casual as chrono } from 'chrono-node/en';
+
+import { atTimeOfDay, calendarDaysBetween, dayStart } from './calendar';
+import {
+  matchPhrase,
+  NUMBER_WORDS,
+  type PhraseParts,
+} from './duePhraseGrammar';
+import { isAhead, PART_OF_DAY_HOURS, type DueChoice } from './dueTimes';
+import type { Instant } from './records';
+import { cleanText, TITLE_LIMIT } from './titles';
+
+/** A date with no year that is further off than this has just gone by, and is not next year's. */
+const FURTHEST_DAYS = 305;
+const LONGEST_PHRASE = 80;
+// No zone changes its clocks near here, so chrono's local arithmetic gives true lengths.
+const STEADY_DAY = new Date(2021, 5, 1, 12);
+
+export interface DuePhrase {
+  /** The text without the phrase. */
+  title: string;
+  phrase: string;
+  due: DueChoice;
+}
+
+/** chrono's reading of the whole of `words`. Reading only a part would be a guess. */
+function readWhole(words: string, reference: Date) {
+  const [result] = chrono.parse(words, reference, { forwardDate: true });
+  return result?.text.length === words.length ? result.start : null;
+}
+
+function readDuration(duration: string): DueChoice | null {
+  const words = duration
+    .replace(/an hour and a half/i, '90 minutes')
+    .replace(/a couple( of)?/i, '2');
+  const end = readWhole(`in ${words}`, STEADY_DAY);
+  return end && { inMs: end.date().getTime() - STEADY_DAY.getTime() };
+}
+
+/** The days that the phrase may mean, nearest first. */
+function readDays(
+  { near, date, weekday, today }: PhraseParts,
+  now: Instant,
+): Instant[] {
+  const named = near ?? date ?? weekday;
+  if (today) return [now];
+  if (!named) return [now, dayStart(now, 1)];
+
+  const words = named
+    .replace(/(the )?day after tomorrow/i, 'in 2 days')
+    .replace(/^(tom|tmr).*/i, 'tomorrow')
+    .replace(/\bthe /i, '');
+  // From the start of today, so that today's own date or weekday is not pushed on.
+  const day = readWhole(words, new Date(dayStart(now)))
+    ?.date()
+    .getTime();
+  if (day === undefined) return [];
+  if (
+    date &&
+    !/\d{4}/.test(date) &&
+    calendarDaysBetween(day, now) > FURTHEST_DAYS
+  )
+    return [];
+  return weekday ? [day, dayStart(day, 7)] : [day];
+}
+
+type TimeOfDay = [hours: number, minutes: number];
+
+/** The times of day that the phrase may mean, earliest first. Hours past 23 are in the night that follows. */
+function readTimes({ time, part: namedPart, near }: PhraseParts): TimeOfDay[] {
+  const part = (
+    near?.toLowerCase() === 'tonight' ? 'night' : namedPart?.toLowerCase()
+  ) as keyof typeof PART_OF_DAY_HOURS | undefined;
+  if (!time) return [[PART_OF_DAY_HOURS[part ?? 'morning'], 0]];
+  if (/midnight/i.test(time)) return [[24, 0]];
+
+  const digits = time
+    .replace(/^[a-z]+/i, (word) =>
+      String(NUMBER_WORDS.indexOf(word.toLowerCase()) + 1 || '12pm'),
+    )
+    .replace(/ o.?clock/i, '')
+    .replace(/\.(?=\d)/, ':')
+    .replace('.', '');
+  const clock = readWhole(`at ${digits}`, STEADY_DAY);
+  if (!clock) return [];
+  const [hours, minutes] = [clock.get('hour') ?? 0, clock.get('minute') ?? 0];
+
+  const isExact = /m$|^0/i.test(digits) || hours > 12;
+  if (part === 'night' && (isExact ? hours : hours % 12) < 5)
+    return [[(hours % 12) + 24, minutes]];
+  if (isExact) return [[hours, minutes]];
+  const [am, pm]: [TimeOfDay, TimeOfDay] = [
+    [hours, minutes],
+    [(hours % 12) + 12, minutes],
+  ];
+  if (part) return [part === 'morning' ? am : pm];
+  // Nobody means 5 in the morning by "at 5".
+  return hours <= 6 ? [pm] : [am, pm];
+}
+
+function readChoices(parts: PhraseParts, now: Instant): DueChoice[] {
+  if (parts.duration) {
+    const due = readDuration(parts.duration);
+    return due ? [due] : [];
+  }
+  const times = readTimes(parts);
+  return readDays(parts, now).flatMap((day) =>
+    times.map((time) => ({ at: atTimeOfDay(day, ...time) })),
+  );
+}
+
+/** Reads a future time from the end of what was typed. Null means that it is all title. */
+export function readDuePhrase(typed: string, now: Instant): DuePhrase | null {
+  const text = cleanText(typed);
+  const match =
+    text.length <= 2 * TITLE_LIMIT + LONGEST_PHRASE && matchPhrase(text);
+  if (!match) return null;
+  const due = readChoices(match.parts, now).find((choice) =>
+    isAhead(choice, now),
+  );
+  return due ? { title: match.title, phrase: match.phrase, due } : null;
+}

@@ -1,0 +1,132 @@
+import { SECOND } from './durations';
+import type { Instant, Task } from './records';
+import type { Rule } from './rule';
+import type { Workspace } from './workspace';
+
+/** iOS keeps 64 pending notifications. This leaves the nudge room. */
+const MOST_DUE_REMINDERS = 60;
+
+export interface Reminder {
+  /** Follows from the stored records, so scheduling again replaces and never doubles. */
+  id: string;
+  kind: 'return' | 'due';
+  task: Task;
+  fireAt: Instant;
+}
+
+export function reminderKind(id: string): Reminder['kind'] {
+  return id.startsWith('return.') ? 'return' : 'due';
+}
+
+/** The unanswered nudge, whether or not its time has come. */
+export function openNudge({
+  lastSwitch,
+  parked,
+  settings,
+}: Workspace): Reminder | null {
+  if (
+    !lastSwitch ||
+    lastSwitch.nudgeDismissed ||
+    lastSwitch.returnedAt !== null
+  )
+    return null;
+  const task = parked.find(({ id }) => id === lastSwitch.fromTaskId);
+  if (!task || !settings.returnRemindersOn) return null;
+  return {
+    id: `return.${lastSwitch.id}`,
+    kind: 'return',
+    task,
+    fireAt: lastSwitch.at + settings.returnDelaySec * SECOND,
+  };
+}
+
+/** The parked task to say "Go back to this?" about, once the minute is up. */
+export function nudgedTask(workspace: Workspace, now: Instant): Task | null {
+  const nudge = openNudge(workspace);
+  return nudge && nudge.fireAt <= now ? nudge.task : null;
+}
+
+export const dismissNudge: Rule = ({ lastSwitch }) =>
+  lastSwitch && !lastSwitch.nudgeDismissed
+    ? { switches: [{ ...lastSwitch, nudgeDismissed: true }] }
+    : null;
+
+export function dueReminder(task: Task): Reminder | null {
+  return task.dueAt === null
+    ? null
+    : {
+        id: `due.${task.id}.${task.dueAt}`,
+        kind: 'due',
+        task,
+        fireAt: task.dueAt,
+      };
+}
+
+/** Unanswered due reminders, soonest first. The prompt on screen is seen, but not yet answered. */
+export function openDueReminders(
+  { backlog, settings }: Workspace,
+  promptedId: string | null,
+): Reminder[] {
+  if (!settings.dueRemindersOn) return [];
+  return backlog
+    .filter((task) => !task.dueSeen || task.id === promptedId)
+    .flatMap((task) => dueReminder(task) ?? []);
+}
+
+export interface ReminderPlan {
+  /** To be scheduled. */
+  ahead: Reminder[];
+  /** Never sent now, but left in the notification centre if they are there. */
+  passed: Reminder[];
+}
+
+export function planReminders(
+  workspace: Workspace,
+  promptedId: string | null,
+  now: Instant,
+): ReminderPlan {
+  const nudge = openNudge(workspace);
+  const nudges = nudge ? [nudge] : [];
+  const due = openDueReminders(workspace, promptedId);
+  const isAhead = ({ fireAt }: Reminder) => fireAt > now;
+  return {
+    ahead: [
+      ...nudges.filter(isAhead),
+      ...due.filter(isAhead).slice(0, MOST_DUE_REMINDERS),
+    ],
+    passed: [...nudges, ...due].filter((reminder) => !isAhead(reminder)),
+  };
+}
+
+/** Stores on each record the id of the notification that the system holds for it. */
+export function recordNotificationIds(heldIds: ReadonlySet<string>): Rule {
+  const held = (reminder: Reminder | null) =>
+    reminder && heldIds.has(reminder.id) ? reminder.id : null;
+  return (workspace) => {
+    const tasks = workspace.backlog.flatMap((task) => {
+      const dueNotificationId = held(dueReminder(task));
+      return dueNotificationId === task.dueNotificationId
+        ? []
+        : { ...task, dueNotificationId };
+    });
+    const { lastSwitch } = workspace;
+    const returnNotificationId = held(openNudge(workspace));
+    const switches =
+      lastSwitch && returnNotificationId && !lastSwitch.returnNotificationId
+        ? [{ ...lastSwitch, returnNotificationId }]
+        : [];
+    return tasks.length + switches.length > 0 ? { tasks, switches } : null;
+  };
+}
+
+/** Until a reminder has been called for, their being off is not worth a banner. */
+export function needsReminders({
+  lastSwitch,
+  backlog,
+  settings,
+}: Workspace): boolean {
+  return (
+    (settings.returnRemindersOn && lastSwitch !== null) ||
+    (settings.dueRemindersOn && backlog.some((task) => task.dueAt !== null))
+  );
+}

@@ -1,0 +1,74 @@
+import { dayStart } from './calendar';
+import type { Instant, Task } from './records';
+import { findByTitle } from './switching';
+import {
+  topTitles,
+  type FinishedTitle,
+  type TitleHistory,
+} from './titleHistory';
+import { titleKey } from './titles';
+import { fold, hasEveryWord, searchWords } from './wordSearch';
+import type { Workspace } from './workspace';
+
+const MOST_SUGGESTIONS = 4;
+const MOST_NEXT_THINGS = 3;
+
+export type Suggestion = Task | FinishedTitle;
+
+export function isTask(suggestion: Suggestion): suggestion is Task {
+  return 'id' in suggestion;
+}
+
+/** Parked tasks, then the backlog, then finished titles. */
+export function suggest(
+  workspace: Workspace,
+  history: TitleHistory,
+  typed: string,
+): Suggestion[] {
+  const words = searchWords(typed);
+  if (words.length === 0) return [];
+  const tasks = [...workspace.parked, ...workspace.backlog]
+    .filter((task) => hasEveryWord(fold(task.title), words))
+    .slice(0, MOST_SUGGESTIONS);
+  const shown = new Set(
+    [...tasks, workspace.current].map((task) => task && titleKey(task.title)),
+  );
+  const finished = topTitles(
+    history,
+    MOST_SUGGESTIONS - tasks.length,
+    'weight',
+    ({ folded }, key) => hasEveryWord(folded, words) && !shown.has(key),
+  );
+  return [...tasks, ...finished];
+}
+
+/** For an empty field with nothing parked: what is due by tonight, then recent titles. */
+export function nextThings(
+  workspace: Workspace,
+  history: TitleHistory,
+  now: Instant,
+): Suggestion[] {
+  if (workspace.parked.length > 0) return [];
+  const [today, tomorrow] = [dayStart(now), dayStart(now, 1)];
+  const dueToday = workspace.backlog
+    .filter(({ dueAt }) => dueAt !== null && dueAt >= today && dueAt < tomorrow)
+    .slice(0, MOST_NEXT_THINGS);
+  const queued = new Set(workspace.backlog.map((task) => titleKey(task.title)));
+  const recent = topTitles(
+    history,
+    MOST_NEXT_THINGS - dueToday.length,
+    'lastDoneAt',
+    (_, key) => !queued.has(key),
+  );
+  return [...dueToday, ...recent];
+}
+
+/** Says beforehand that Enter will pick up a task that the user already has. */
+export function pickUpHint(workspace: Workspace, title: string): string | null {
+  const status = findByTitle(workspace, title)?.status;
+  if (!status) return null;
+  if (status === 'parked')
+    return 'This picks up your parked task where you left it.';
+  if (status === 'backlog') return 'This starts the one in your backlog.';
+  return "You're already on this one, so nothing is parked.";
+}
