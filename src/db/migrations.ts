@@ -1,0 +1,79 @@
+import { inTransaction, type Sql } from './sql';
+
+/** Entry n takes a database from version n to n + 1. Released entries never change. */
+const MIGRATIONS = [
+  `
+  CREATE TABLE tasks (
+    id TEXT NOT NULL PRIMARY KEY,
+    title TEXT NOT NULL CHECK (length(title) BETWEEN 1 AND 120),
+    status TEXT NOT NULL CHECK (status IN ('backlog', 'active', 'paused', 'parked', 'done', 'deleted')),
+    createdAt INTEGER NOT NULL,
+    firstStartedAt INTEGER,
+    completedAt INTEGER,
+    parkedAt INTEGER,
+    dueAt INTEGER,
+    dueNotificationId TEXT,
+    accumulatedMs INTEGER NOT NULL CHECK (accumulatedMs >= 0),
+    source TEXT NOT NULL CHECK (source IN ('typed', 'backlog')),
+    note TEXT,
+    keptAt INTEGER,
+    dueSeen INTEGER NOT NULL
+  ) STRICT;
+  CREATE UNIQUE INDEX one_current_task ON tasks ((1)) WHERE status IN ('active', 'paused');
+  CREATE INDEX tasks_by_status ON tasks (status, completedAt, accumulatedMs);
+  CREATE INDEX tasks_by_start ON tasks (firstStartedAt, status);
+
+  CREATE TABLE sessions (
+    id TEXT NOT NULL PRIMARY KEY,
+    taskId TEXT NOT NULL REFERENCES tasks,
+    startedAt INTEGER NOT NULL,
+    endedAt INTEGER CHECK (endedAt >= startedAt),
+    endReason TEXT CHECK (endReason IN ('switch', 'done', 'pause', 'resume_other', 'deleted')),
+    kept INTEGER NOT NULL
+  ) STRICT;
+  CREATE UNIQUE INDEX one_open_session ON sessions ((1)) WHERE endedAt IS NULL;
+  CREATE INDEX sessions_by_end ON sessions (endedAt);
+
+  CREATE TABLE switches (
+    id TEXT NOT NULL PRIMARY KEY,
+    fromTaskId TEXT NOT NULL REFERENCES tasks,
+    toTaskId TEXT NOT NULL REFERENCES tasks,
+    at INTEGER NOT NULL,
+    returnNotificationId TEXT,
+    returnedAt INTEGER,
+    nudgeDismissed INTEGER NOT NULL
+  ) STRICT;
+  CREATE INDEX switches_by_time ON switches (at);
+  CREATE INDEX switches_awaiting_return ON switches (fromTaskId) WHERE returnedAt IS NULL;
+
+  CREATE TABLE settings (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    returnRemindersOn INTEGER NOT NULL,
+    returnDelaySec INTEGER NOT NULL,
+    dueRemindersOn INTEGER NOT NULL,
+    liveActivityOn INTEGER NOT NULL
+  ) STRICT;
+  `,
+];
+
+export class NewerDatabaseError extends Error {}
+
+export async function migrate(sql: Sql): Promise<void> {
+  const [row] = await sql.query<{ user_version: number }>(
+    'PRAGMA user_version',
+  );
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw new NewerDatabaseError();
+
+  // secure_delete zeroes what is removed, so "Delete all data" leaves no title in the file.
+  await sql.exec(
+    'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA journal_mode = TRUNCATE',
+  );
+
+  if (version === MIGRATIONS.length) return;
+  await inTransaction(sql, () =>
+    sql.exec(
+      `${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${MIGRATIONS.length}`,
+    ),
+  );
+}

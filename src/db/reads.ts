@@ -1,0 +1,75 @@
+import {
+  DEFAULT_SETTINGS,
+  type Instant,
+  type Records,
+  type Settings,
+} from '../domain/records';
+import {
+  applyChange,
+  EMPTY_WORKSPACE,
+  type Workspace,
+} from '../domain/workspace';
+import type { Sql } from './sql';
+import * as tables from './tables';
+
+const DELETED_TASK_IDS = "(SELECT id FROM tasks WHERE status = 'deleted')";
+export const LIVE_SESSION = `taskId NOT IN ${DELETED_TASK_IDS}`;
+export const LIVE_SWITCH = `fromTaskId NOT IN ${DELETED_TASK_IDS} AND toTaskId NOT IN ${DELETED_TASK_IDS}`;
+
+async function readSettings(sql: Sql): Promise<Settings> {
+  const [row] = await tables.settings.select(sql);
+  if (!row) return DEFAULT_SETTINGS;
+  const { id, ...settings } = row;
+  return settings;
+}
+
+export async function readWorkspace(sql: Sql): Promise<Workspace> {
+  return applyChange(EMPTY_WORKSPACE, {
+    tasks: await tables.tasks.select(
+      sql,
+      "status IN ('active', 'paused', 'parked', 'backlog')",
+    ),
+    sessions: await tables.sessions.select(sql, 'endedAt IS NULL'),
+    switches: await tables.switches.select(
+      sql,
+      'rowid = (SELECT max(rowid) FROM switches)',
+    ),
+    settings: await readSettings(sql),
+  });
+}
+
+/** Every record, but for deleted tasks and those that refer to them. */
+export async function readRecords(sql: Sql): Promise<Records> {
+  return {
+    tasks: await tables.tasks.select(sql, "+status != 'deleted'"),
+    sessions: await tables.sessions.select(sql, LIVE_SESSION),
+    switches: await tables.switches.select(sql, LIVE_SWITCH),
+    settings: await readSettings(sql),
+  };
+}
+
+export async function countTasks(sql: Sql): Promise<number> {
+  const [row] = await sql.query<{ count: number }>(
+    "SELECT count(*) AS count FROM tasks WHERE status != 'deleted'",
+  );
+  return row?.count ?? 0;
+}
+
+export interface FinishedTask {
+  position: number;
+  title: string;
+  completedAt: Instant;
+}
+
+/** A page of finished tasks stored before `position`, latest first. */
+export function readFinished(
+  sql: Sql,
+  position: number,
+  count: number,
+): Promise<FinishedTask[]> {
+  return sql.query(
+    `SELECT rowid AS position, title, completedAt FROM tasks
+     WHERE rowid < ? AND +status = 'done' ORDER BY rowid DESC LIMIT ?`,
+    [position, count],
+  );
+}

@@ -1,0 +1,95 @@
+import type { Session, Settings, Switch, Task } from '../domain/records';
+import type { Sql } from './sql';
+
+const ROWS_PER_STATEMENT = 2000;
+
+export interface Table<Row> {
+  /** In the order that the rows were first written. */
+  select(sql: Sql, where?: string): Promise<Row[]>;
+  /** Inserts or updates by id, in order. */
+  save(sql: Sql, rows?: Row[]): Promise<void>;
+}
+
+/**
+ * Rows cross to SQLite as one JSON value, because each platform's bridge costs
+ * far more per value than JSON does.
+ */
+function table<Row>(
+  name: string,
+  kinds: Record<keyof Row, 'value' | 'flag'>,
+): Table<Row> {
+  const columns = Object.keys(kinds) as (keyof Row & string)[];
+  const fields = columns.map((column) =>
+    kinds[column] === 'flag'
+      ? `'${column}', json(iif(${column}, 'true', 'false'))`
+      : `'${column}', ${column}`,
+  );
+  const updates = columns
+    .filter((column) => column !== 'id')
+    .map((column) => `${column} = excluded.${column}`);
+  const upsert = `INSERT INTO ${name} (${columns})
+    SELECT ${columns.map((_, index) => `value ->> ${index}`)} FROM json_each(?) WHERE true
+    ON CONFLICT (id) DO UPDATE SET ${updates}`;
+
+  return {
+    async select(sql, where = 'true') {
+      const [result] = await sql.query<{ json: string }>(
+        `SELECT json_group_array(json_object(${fields})) AS json
+         FROM (SELECT * FROM ${name} WHERE ${where} ORDER BY rowid)`,
+      );
+      return JSON.parse(result?.json ?? '[]') as Row[];
+    },
+    async save(sql, rows = []) {
+      for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+        const values = rows
+          .slice(start, start + ROWS_PER_STATEMENT)
+          .map((row) => columns.map((column) => row[column]));
+        await sql.query(upsert, [JSON.stringify(values)]);
+      }
+    },
+  };
+}
+
+export const tasks = table<Task>('tasks', {
+  id: 'value',
+  title: 'value',
+  status: 'value',
+  createdAt: 'value',
+  firstStartedAt: 'value',
+  completedAt: 'value',
+  parkedAt: 'value',
+  dueAt: 'value',
+  dueNotificationId: 'value',
+  accumulatedMs: 'value',
+  source: 'value',
+  note: 'value',
+  keptAt: 'value',
+  dueSeen: 'flag',
+});
+
+export const sessions = table<Session>('sessions', {
+  id: 'value',
+  taskId: 'value',
+  startedAt: 'value',
+  endedAt: 'value',
+  endReason: 'value',
+  kept: 'flag',
+});
+
+export const switches = table<Switch>('switches', {
+  id: 'value',
+  fromTaskId: 'value',
+  toTaskId: 'value',
+  at: 'value',
+  returnNotificationId: 'value',
+  returnedAt: 'value',
+  nudgeDismissed: 'flag',
+});
+
+export const settings = table<Settings & { id: 1 }>('settings', {
+  id: 'value',
+  returnRemindersOn: 'flag',
+  returnDelaySec: 'value',
+  dueRemindersOn: 'flag',
+  liveActivityOn: 'flag',
+});
