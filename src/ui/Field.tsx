@@ -1,0 +1,166 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputKeyPressEvent,
+} from 'react-native';
+
+import { color } from '../theme/color';
+import { radius, size, space } from '../theme/metrics';
+import { typography } from '../theme/typography';
+import { webOnly } from './webOnly';
+
+const LINE_BREAKS = /[\t\n\v\f\r\u0085\u2028\u2029]+/g;
+
+export interface FieldProps {
+  /** Both the placeholder and the accessible name. */
+  label: string;
+  value: string;
+  onChange(value: string): void;
+  onSubmit(value: string): void;
+  /** Gives true if it used the key. */
+  onKey?(key: string): boolean;
+  /** It takes focus on mount, and again each time this changes. */
+  focusOn?: unknown;
+  /** Typing replaces what the field opened with. */
+  selectsOnFocus?: boolean;
+  isLarge?: boolean;
+  isInvalid?: boolean;
+  describedBy?: string;
+  listId?: string;
+  activeOptionId?: string;
+  /** Sits inside the field, at its end. */
+  children?: ReactNode;
+}
+
+/** One line of text that wraps. Enter submits. */
+export function Field(props: FieldProps): ReactNode {
+  const {
+    label,
+    value,
+    onChange,
+    onSubmit,
+    onKey,
+    focusOn,
+    selectsOnFocus,
+    isLarge,
+    isInvalid,
+    children,
+  } = props;
+  const input = useRef<TextInput>(null);
+  const [isFocused, setFocused] = useState(false);
+
+  useEffect(() => {
+    if (!focusOn) return;
+    input.current?.focus();
+    // A page puts the caret before text that is already there. Phones put it after.
+    const element = input.current as Partial<HTMLTextAreaElement> | null;
+    const end = element?.value?.length ?? 0;
+    element?.setSelectionRange?.(selectsOnFocus ? 0 : end, end);
+  }, [focusOn, selectsOnFocus]);
+
+  function submit(latest = value): void {
+    // Autocorrect and dictation can make their last change along with the return key.
+    const text = latest.replace(LINE_BREAKS, ' ');
+    if (text !== value) onChange(text);
+    onSubmit(text);
+  }
+
+  function onPageKey(event: TextInputKeyPressEvent): void {
+    const { key, isComposing, keyCode, target } =
+      event.nativeEvent as unknown as KeyboardEvent;
+    // These keys belong to the input method. Safari marks the last one only by its code.
+    if (isComposing || keyCode === 229) return;
+    const element = target as HTMLTextAreaElement;
+    if (key === 'Enter') submit(element.value);
+    if (key === 'Enter' || onKey?.(key)) event.preventDefault();
+    else if (key === 'Escape') element.blur();
+  }
+
+  return (
+    <View
+      style={[
+        styles.frame,
+        isLarge && styles.largeFrame,
+        isFocused && styles.focused,
+        isInvalid && styles.invalid,
+      ]}
+    >
+      <TextInput
+        ref={input}
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={color.placeholder}
+        value={value}
+        onChangeText={(text) => onChange(text.replace(LINE_BREAKS, ' '))}
+        onSubmitEditing={(event) => submit(event?.nativeEvent?.text)}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        autoFocus={Boolean(focusOn)}
+        multiline
+        submitBehavior="submit"
+        enterKeyHint="go"
+        autoComplete="off"
+        keyboardAppearance="dark"
+        cursorColor={color.running}
+        selectionColor={color.accent}
+        style={[styles.input, isLarge && styles.largeInput]}
+        {...webOnly({
+          rows: 1,
+          onKeyPress: onPageKey,
+          // A browser's spelling check can send the text to its maker.
+          spellCheck: false,
+          'aria-invalid': isInvalid,
+          'aria-describedby': props.describedBy,
+          'aria-autocomplete': onKey && 'list',
+          'aria-controls': props.listId,
+          'aria-activedescendant': props.activeOptionId,
+        })}
+      />
+      {children}
+    </View>
+  );
+}
+
+const MOST_HEIGHT = 4 * size.controlLarge;
+
+const styles = StyleSheet.create({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: color.sunken,
+    borderWidth: size.hairline,
+    borderColor: color.borderStrong,
+    borderRadius: radius.lg,
+  },
+  largeFrame: { borderRadius: radius.card },
+  focused: {
+    borderColor: color.running,
+    boxShadow: `0 0 0 ${size.hairline}px ${color.running}`,
+  },
+  invalid: {
+    borderColor: color.danger,
+    boxShadow: `0 0 0 ${size.hairline}px ${color.danger}`,
+  },
+  input: {
+    ...typography.body,
+    flex: 1,
+    minWidth: 0,
+    maxHeight: MOST_HEIGHT,
+    color: color.text,
+    paddingHorizontal: space.lg,
+    paddingTop: space.lg,
+    paddingBottom: space.lg,
+    ...webOnly({
+      fieldSizing: 'content',
+      outlineStyle: 'none',
+      caretColor: color.running,
+    }),
+  },
+  largeInput: {
+    ...typography.prompt,
+    paddingTop: space.xl + space.xs,
+    paddingBottom: space.xl + space.xs,
+  },
+});

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import type { Tone } from '../theme/color';
+
+export interface ShortcutProps {
+  letter: string;
+  tone: Tone;
+  onPress: () => void;
+}
+
+/** React Native reports no key presses outside a text field. */
+export const Shortcut: (props: ShortcutProps) => ReactNode = () => null;
