@@ -1,0 +1,24 @@
+const { mkdir, writeFile } = require('node:fs/promises');
+const { join } = require('node:path');
+const { withDangerousMod } = require('expo/config-plugins');
+
+const MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android" xmlns:tools="http://schemas.android.com/tools">
+  <uses-permission android:name="android.permission.INTERNET" tools:node="remove"/>
+</manifest>
+`;
+
+/** Android release builds cannot reach the network. Development builds need it for Metro. */
+module.exports = function withOfflineRelease(config) {
+  return withDangerousMod(config, [
+    'android',
+    async (mod) => {
+      const folder = join(
+        mod.modRequest.platformProjectRoot,
+        'app/src/release',
+      );
+      await mkdir(folder, { recursive: true });
+      await writeFile(join(folder, 'AndroidManifest.xml'), MANIFEST);
+      return mod;
+    },
+  ]);
+};

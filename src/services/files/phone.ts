@@ -1,0 +1,27 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { StateStorage } from 'zustand/middleware';
+
+import type { Files } from '../types';
+
+export const phoneFiles: Files = {
+  // Straight into the folder that the user picks, so no copy lingers in the app's own storage.
+  async save(name, text) {
+    const folder = await Directory.pickDirectoryAsync().catch(() => null);
+    folder?.createFile(name, 'application/json').write(text);
+    return folder !== null;
+  },
+
+  async pick() {
+    const { result: file } = await File.pickFileAsync();
+    return file && { size: file.size, read: () => file.arrayBuffer() };
+  },
+};
+
+// The cache folder is left out of backups on both phones.
+const draftFile = (key: string) => new File(Paths.cache, `${key}.json`);
+
+export const phoneDraftStorage: StateStorage = {
+  getItem: (key) => (draftFile(key).exists ? draftFile(key).textSync() : null),
+  setItem: (key, value) => draftFile(key).write(value),
+  removeItem: (key) => draftFile(key).delete(),
+};

@@ -1,0 +1,38 @@
+import type { Instant } from '../../domain/records';
+
+export type Permission = 'granted' | 'denied' | 'undetermined';
+
+/** `accept` is Go back or Start now, and `open` is a tap on the notification itself. */
+export type Answer = 'accept' | 'later' | 'open';
+
+export type AnswerListener = (
+  reminderId: string,
+  answer: Answer,
+) => Promise<void>;
+
+export interface Reminders {
+  /** Both replace any reminder with the same id, and give null without permission. */
+  scheduleReturn(
+    taskTitle: string,
+    fireAt: Instant,
+    id: string,
+    note: string | null,
+  ): Promise<string | null>;
+  scheduleDue(
+    taskTitle: string,
+    dueAt: Instant,
+    id: string,
+  ): Promise<string | null>;
+  /** Also takes a delivered reminder out of the notification centre. */
+  cancel(id: string): Promise<void>;
+  /** Pending and delivered, those from earlier runs included. */
+  heldIds(): Promise<string[]>;
+  permissionStatus(): Promise<Permission>;
+  requestPermission(): Promise<unknown>;
+  /** Also reports the answer that launched the app. */
+  onAnswer(listener: AnswerListener): () => void;
+  /** Absent where the app cannot open them. */
+  openSystemSettings?: () => Promise<void>;
+  /** Set where reminders depend on the app running. */
+  limitation?: string;
+}
