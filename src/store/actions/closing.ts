@@ -1,0 +1,70 @@
+import { closeTask, reopenTask, type Closing } from '../../domain/closing';
+import { rememberTitle } from '../../domain/titleHistory';
+import { findTask } from '../../domain/workspace';
+import type { Core } from '../core';
+
+export interface ClosingActions {
+  finish(taskId: string): Promise<boolean>;
+  remove(taskId: string): Promise<boolean>;
+  /** Brings back the task closed last. The one before it is then on offer. */
+  undo(): Promise<void>;
+}
+
+export function createClosingActions({
+  commit,
+  store,
+  feel,
+  loadHistory,
+}: Core): ClosingActions {
+  function close(taskId: string, closing: Closing): Promise<boolean> {
+    return commit(
+      closeTask(taskId, closing),
+      ({ tasks: [task] = [] }, before) => {
+        const status = findTask(before, taskId)?.status;
+        if (!task || !status) return {};
+        const {
+          undoables,
+          history: { titles },
+          offeredId,
+        } = store.getState();
+        const closed = { undoables: [...undoables, { task, status }] };
+        if (task.completedAt === null) return closed;
+
+        feel();
+        rememberTitle(titles, task.title, task.completedAt);
+        const wasCurrent = before.current?.id === taskId;
+        return {
+          ...closed,
+          history: { titles },
+          offeredId: wasCurrent ? (before.parked[0]?.id ?? null) : offeredId,
+        };
+      },
+    );
+  }
+
+  return {
+    finish: (taskId) => close(taskId, 'done'),
+    remove: (taskId) => close(taskId, 'deleted'),
+
+    async undo() {
+      const latest = store.getState().undoables.at(-1);
+      if (!latest) return;
+      const reopen = reopenTask(latest.task, latest.status);
+      const isSaved = await commit(
+        // By its turn in the queue, a second tap or a restore may have taken it away.
+        (workspace, context) =>
+          store.getState().undoables.includes(latest)
+            ? reopen(workspace, context)
+            : null,
+        () => ({
+          undoables: store
+            .getState()
+            .undoables.filter((undoable) => undoable !== latest),
+          offeredId: null,
+          highlighted: { taskId: latest.task.id },
+        }),
+      );
+      if (isSaved && latest.task.status === 'done') void loadHistory();
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import { followLink } from '../../domain/liveActivity';
+import { dueReminder, openNudge, reminderKind } from '../../domain/reminders';
+import type { Answer } from '../../services/reminders/types';
+import type { Core } from '../core';
+import type { BacklogActions } from './backlog';
+import type { TimerActions } from './timer';
+
+/** What reaches the app from notifications and links. Anything stale only opens a tab. */
+export interface IncomingActions {
+  answerReminder(reminderId: string, answer: Answer): Promise<void>;
+  openLink(link: string): Promise<void>;
+}
+
+export function createIncomingActions(
+  { store, commit, queue }: Core,
+  actions: TimerActions & BacklogActions,
+): IncomingActions {
+  async function answerNudge(
+    reminderId: string,
+    answer: Answer,
+  ): Promise<void> {
+    if (answer !== 'later') store.setState({ destination: 'Focus' });
+    const nudge = openNudge(store.getState().workspace);
+    if (nudge?.id !== reminderId) return;
+    if (answer === 'accept') await actions.pickUp(nudge.task.id);
+    if (answer === 'later') await actions.dismissNudge();
+  }
+
+  async function answerDue(reminderId: string, answer: Answer): Promise<void> {
+    const task = store
+      .getState()
+      .workspace.backlog.find(
+        (queued) => dueReminder(queued)?.id === reminderId,
+      );
+    if (answer === 'open')
+      store.setState({
+        destination: 'Backlog',
+        highlighted: task ? { taskId: task.id } : null,
+      });
+    if (answer === 'accept') store.setState({ destination: 'Focus' });
+    if (!task) return;
+    await (answer === 'accept'
+      ? actions.pickUp(task.id)
+      : actions.dismissDue([task.id]));
+  }
+
+  return {
+    async answerReminder(reminderId, answer) {
+      // An answer can launch the app, so wait for the database.
+      await queue(async () => {}).catch(() => {});
+      await (reminderKind(reminderId) === 'return' ? answerNudge : answerDue)(
+        reminderId,
+        answer,
+      );
+    },
+
+    async openLink(link) {
+      store.setState({ destination: 'Focus' });
+      await commit(followLink(link));
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { SECOND } from '../domain/durations';
+
+const TOLERANCE_MS = 5 * SECOND;
+
+export interface ClockWatch {
+  /** How far the wall clock has been set back since the last `settle`. */
+  setBackMs(): number;
+  settle(): void;
+}
+
+/** Compares the wall clock with one that cannot be set. Sleep only ever moves the wall clock ahead. */
+export function createClockWatch(): ClockWatch {
+  const offset = () => Date.now() - performance.now();
+  let lastOffset = offset();
+  let pendingMs = 0;
+  return {
+    setBackMs() {
+      const drop = lastOffset - offset();
+      lastOffset -= drop;
+      if (drop > TOLERANCE_MS) pendingMs += Math.round(drop);
+      return pendingMs;
+    },
+    settle() {
+      pendingMs = 0;
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import {
+  createJSONStorage,
+  persist,
+  type StateStorage,
+} from 'zustand/middleware';
+import { createStore, type Mutate, type StoreApi } from 'zustand/vanilla';
+
+import type { DueChoice } from '../domain/dueTimes';
+
+/** What the user has typed and not yet saved. It outlives screens and reloads. */
+export interface Drafts {
+  /** Shared by Focus and the Switch sheet. */
+  task: string;
+  backlog: string;
+  backlogDue: DueChoice | null;
+  /** A due phrase that the user wants kept as words. */
+  declinedPhrase: string | null;
+  /** Spares a user with a running task a flash of the empty field while the database opens. */
+  hadCurrentTask: boolean;
+}
+
+export type DraftStore = Mutate<
+  StoreApi<Drafts>,
+  [['zustand/persist', unknown]]
+>;
+
+export const EMPTY_BACKLOG_DRAFT = {
+  backlog: '',
+  backlogDue: null,
+  declinedPhrase: null,
+};
+export const NO_DRAFTS: Drafts = {
+  ...EMPTY_BACKLOG_DRAFT,
+  task: '',
+  hadCurrentTask: false,
+};
+
+export function createDraftStore(storage: StateStorage): DraftStore {
+  const forgiving: StateStorage = {
+    ...storage,
+    setItem(key, value) {
+      try {
+        storage.setItem(key, value);
+      } catch {
+        // A full disk must not stop the typing.
+      }
+    },
+  };
+  return createStore(
+    persist(() => NO_DRAFTS, {
+      name: 'drafts',
+      storage: createJSONStorage(() => forgiving),
+    }),
+  );
+}

@@ -1,0 +1,62 @@
+import { planReminders, type Reminder } from '../domain/reminders';
+import type { Reminders } from '../services/reminders/types';
+import type { AppStore } from './state';
+
+export interface ReminderReport {
+  /** What the system holds now. */
+  heldIds: Set<string>;
+  ahead: Reminder[];
+  hadError: boolean;
+}
+
+/** Gives a function that makes the system's notifications match what is stored. */
+export function createReminderSync(
+  store: AppStore,
+  reminders: Reminders,
+): (isAllowed: boolean) => Promise<ReminderReport> {
+  // Empty at launch, so everything is armed again: a force-stop wipes Android's alarms but not its list of them.
+  const armed = new Map<string, string>();
+
+  function schedule({
+    kind,
+    task,
+    fireAt,
+    id,
+  }: Reminder): Promise<string | null> {
+    return kind === 'return'
+      ? reminders.scheduleReturn(task.title, fireAt, id, task.note)
+      : reminders.scheduleDue(task.title, fireAt, id);
+  }
+
+  return async (isAllowed) => {
+    const heldIds = new Set(await reminders.heldIds());
+    const { workspace, promptedId } = store.getState();
+    const { ahead, passed } = planReminders(workspace, promptedId, Date.now());
+    const wanted = new Set(
+      isAllowed ? [...ahead, ...passed].map(({ id }) => id) : [],
+    );
+    let hadError = false;
+
+    for (const id of heldIds) {
+      if (wanted.has(id)) continue;
+      heldIds.delete(id);
+      armed.delete(id);
+      await reminders.cancel(id).catch(() => (hadError = true));
+    }
+
+    for (const reminder of isAllowed ? ahead : []) {
+      const { id, fireAt, task } = reminder;
+      const content = JSON.stringify([fireAt, task.title, task.note]);
+      const isArmed = heldIds.has(id) && armed.get(id) === content;
+      if (isArmed || fireAt <= Date.now()) continue;
+      if (await schedule(reminder).catch(() => null)) {
+        heldIds.add(id);
+        armed.set(id, content);
+      } else {
+        hadError = true;
+      }
+    }
+
+    return { heldIds, ahead, hadError };
+  };
+}

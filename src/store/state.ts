@@ -1,0 +1,72 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Task } from '../domain/records';
+import type { TitleHistory } from '../domain/titleHistory';
+import { EMPTY_WORKSPACE, type Workspace } from '../domain/workspace';
+import type { Permission } from '../services/reminders/types';
+
+export type Phase =
+  | { name: 'opening' | 'ready' | 'newer' | 'unreadable' }
+  | { name: 'elsewhere'; moveHere: () => void };
+
+/** A task just finished or deleted, and the status to give it back. */
+export interface Undoable {
+  task: Task;
+  status: Task['status'];
+}
+
+export interface AppState {
+  phase: Phase;
+  /** Only ever what has been committed. */
+  workspace: Workspace;
+  /** The map is too large to copy, so it changes in place and gets a new wrapper. */
+  history: { titles: TitleHistory };
+  permission: Permission;
+  /** The user refused, or scheduling went wrong. */
+  remindersBlocked: boolean;
+  /** A passing word on how the last action went. */
+  message: { text: string; isProblem: boolean } | null;
+  /** Oldest first. */
+  undoables: Undoable[];
+  /** The parked task that Focus offers after Done. */
+  offeredId: string | null;
+  /** The backlog task whose due prompt is on screen. */
+  promptedId: string | null;
+  /** The backlog task to scroll to and mark. */
+  highlighted: { taskId: string } | null;
+  /** A tab that the navigator should show next. */
+  destination: 'Focus' | 'Backlog' | null;
+}
+
+export type AppStore = StoreApi<AppState>;
+
+/** What refers to particular tasks, and so goes when all data is replaced. */
+export const NO_TASK_REFERENCES = {
+  undoables: [],
+  offeredId: null,
+  promptedId: null,
+  highlighted: null,
+} satisfies Partial<AppState>;
+
+export function problem(
+  text = "Couldn't save — try again",
+): Pick<AppState, 'message'> {
+  return { message: { text, isProblem: true } };
+}
+
+export function confirmation(text: string): Pick<AppState, 'message'> {
+  return { message: { text, isProblem: false } };
+}
+
+export function createAppStore(): AppStore {
+  return createStore<AppState>(() => ({
+    ...NO_TASK_REFERENCES,
+    phase: { name: 'opening' },
+    workspace: EMPTY_WORKSPACE,
+    history: { titles: new Map() },
+    permission: 'undetermined',
+    remindersBlocked: false,
+    message: null,
+    destination: null,
+  }));
+}
