@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { Root } from './src/init/Root';
+import { startRuntime } from './src/init/runtime';
+import { createServices } from './src/services/platform';
+
+// Outside React, so that it also runs when a notification wakes the app with no screen.
+const runtime = startRuntime(createServices());
+
+export default function App(): ReactNode {
+  return <Root runtime={runtime} />;
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatClock } from '../domain/durations';
+import { useElapsed } from '../hooks/useElapsed';
+import { useAppState } from '../store/context';
+import { color, type Tone } from '../theme/color';
+import { layout } from '../theme/layout';
+import { radius, size, space } from '../theme/metrics';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+function Elapsed({ tone }: { tone: Tone }): ReactNode {
+  return (
+    <Text
+      variant="chip"
+      tone={tone}
+      style={styles.elapsed}
+    >{`· ${useElapsed(formatClock)}`}</Text>
+  );
+}
+
+/** On Focus, whether the timer runs. Elsewhere, the current task and its time, leading back. */
+export function HeaderChip({ isOnFocus }: { isOnFocus: boolean }): ReactNode {
+  const navigation = useNavigation();
+  const current = useAppState((state) => state.workspace.current);
+  const isRunning = current?.status === 'active';
+  const status = isRunning ? 'Running' : 'Paused';
+  const tone = isRunning ? 'running' : 'textSecondary';
+
+  if (isOnFocus) {
+    return (
+      <View aria-live="polite" style={current && styles.chip}>
+        {current && (
+          <Text variant="tab" tone={tone}>
+            {status}
+          </Text>
+        )}
+      </View>
+    );
+  }
+  if (!current) return null;
+  return (
+    <Touchable
+      aria-label={`${status}: ${current.title}`}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Focus' })}
+      style={styles.target}
+    >
+      <View style={styles.chip}>
+        <Icon
+          name={isRunning ? 'timer' : 'pause'}
+          tone={tone}
+          size={size.iconSmall}
+        />
+        <Text
+          variant="chip"
+          tone={tone}
+          isUserText
+          numberOfLines={1}
+          style={layout.shrink}
+        >
+          {current.title}
+        </Text>
+        <Elapsed tone={tone} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  elapsed: { flexShrink: 0 },
+  target: { flexShrink: 1, minHeight: size.target, justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.sm,
+    backgroundColor: color.card,
+    borderRadius: radius.sm,
+    borderWidth: size.hairline,
+    borderColor: color.track,
+  },
+});

@@ -1,0 +1,134 @@
+import { useState, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsWide } from '../hooks/useIsWide';
+import { color } from '../theme/color';
+import { layout } from '../theme/layout';
+import { radius, size, space } from '../theme/metrics';
+import { Appear } from '../ui/Appear';
+import { Button } from '../ui/Button';
+import { ModalLayer } from '../ui/ModalLayer';
+import { SectionLabel } from '../ui/SectionLabel';
+import { Touchable } from '../ui/Touchable';
+import { webOnly } from '../ui/webOnly';
+import { MessageToast } from './notices/MessageToast';
+
+interface Props {
+  name: string;
+  /** Escape or the scrim, which can be accidents. */
+  onClose: () => void;
+  onCancel?: () => void;
+  children: ReactNode;
+}
+
+// Or the second half of a double click on the opening button would take focus from the field.
+const KEEPS_FOCUS = webOnly({
+  onMouseDown: (event: Event) => event.preventDefault(),
+});
+
+/** A bottom sheet, or a centred dialog on wide windows. */
+export function Sheet({
+  name,
+  onClose,
+  onCancel = onClose,
+  children,
+}: Props): ReactNode {
+  const isWide = useIsWide();
+  const { top, bottom } = useSafeAreaInsets();
+  // It grows but never shrinks, so the field holds still as suggestions come and go.
+  const [minHeight, setMinHeight] = useState(0);
+
+  return (
+    <ModalLayer label={name} onClose={onClose}>
+      <Appear style={[StyleSheet.absoluteFill, styles.scrim]} {...KEEPS_FOCUS}>
+        <Touchable
+          testID="scrim"
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={layout.fill}
+        />
+      </Appear>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.stage,
+          isWide && styles.centred,
+          { paddingTop: top + space.xl },
+        ]}
+      >
+        <Appear
+          rises
+          style={[
+            styles.panel,
+            isWide && styles.dialog,
+            { paddingBottom: bottom },
+          ]}
+        >
+          {!isWide && <View style={styles.handle} />}
+          <View style={styles.header}>
+            <SectionLabel style={layout.shrink}>{name}</SectionLabel>
+            <Button label="Cancel" kind="ghost" onPress={onCancel} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll}>
+            <View
+              style={[styles.content, { minHeight }]}
+              onLayout={({ nativeEvent }) =>
+                setMinHeight(Math.floor(nativeEvent.layout.height))
+              }
+            >
+              {children}
+            </View>
+          </ScrollView>
+          <View style={layout.column}>
+            <MessageToast />
+          </View>
+        </Appear>
+      </KeyboardAvoidingView>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: color.scrim },
+  stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centred: { justifyContent: 'center', alignItems: 'center' },
+  panel: {
+    flexShrink: 1,
+    paddingTop: space.sm,
+    backgroundColor: color.groundRaised,
+    borderColor: color.border,
+    borderTopWidth: size.hairline,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  dialog: {
+    width: size.dialog,
+    borderWidth: size.hairline,
+    borderRadius: radius.card,
+    marginBottom: space.xl,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: space.xxl,
+    height: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: color.borderStrong,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: space.gutter,
+    paddingRight: space.sm,
+  },
+  scroll: { flexGrow: 0 },
+  content: { gap: space.md, padding: space.gutter, paddingTop: space.sm },
+});

@@ -1,0 +1,149 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { HOUR } from '../../domain/durations';
+import {
+  isAhead,
+  PAST_TIME_MESSAGE,
+  quickChoices,
+  resolveDue,
+  type DueChoice,
+} from '../../domain/dueTimes';
+import type { Instant } from '../../domain/records';
+import { useMinute } from '../../hooks/useClock';
+import { useIsCramped } from '../../hooks/useIsCramped';
+import { useRuntime } from '../../store/context';
+import { color } from '../../theme/color';
+import { layout } from '../../theme/layout';
+import { radius, size, space } from '../../theme/metrics';
+import { Button } from '../../ui/Button';
+import { formatDateTime, formatDue } from '../../ui/dates';
+import { Icon } from '../../ui/Icon';
+import { Problem } from '../../ui/Problem';
+import { Text } from '../../ui/Text';
+import { DuePicker, PICKS_ON_OPEN } from './DuePicker';
+
+const PICK_LABEL = 'Pick a time';
+
+interface Props {
+  due: DueChoice | null;
+  /** The time that the task already has, which may stay even if it has passed. */
+  isStored?: boolean;
+  onChange(due: DueChoice | null): void;
+}
+
+/** Quick chips and a picker. However a time was set, it shows as one removable chip. */
+export function DueChooser({ due, isStored, onChange }: Props): ReactNode {
+  const { limitation } = useRuntime().services.reminders;
+  const now = useMinute();
+  const isCramped = useIsCramped();
+  const [pickerStart, setPickerStart] = useState<Instant | null>(null);
+  const dueAt = due && resolveDue(due, now);
+  const hasPassed = due !== null && !isAhead(due, now);
+
+  function togglePicker(): void {
+    if (pickerStart !== null) return setPickerStart(null);
+    const start =
+      dueAt === null || hasPassed ? new Date(now + HOUR).setMinutes(0) : dueAt;
+    if (PICKS_ON_OPEN && start !== dueAt) onChange({ at: start });
+    setPickerStart(start);
+  }
+
+  function choose(next: DueChoice | null): void {
+    setPickerStart(null);
+    onChange(next);
+  }
+
+  const pickButton = (
+    <Button
+      label={due && isCramped ? undefined : PICK_LABEL}
+      aria-label={PICK_LABEL}
+      icon="calendar"
+      kind="ghost"
+      style={styles.chip}
+      onPress={togglePicker}
+    />
+  );
+
+  return (
+    <View style={styles.chooser}>
+      {dueAt === null ? (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          style={styles.bleed}
+          contentContainerStyle={[layout.row, styles.choices]}
+        >
+          {pickButton}
+          {quickChoices(now).map(({ label, due: choice }) => (
+            <Button
+              key={label}
+              label={label}
+              kind="ghost"
+              style={styles.chip}
+              onPress={() => choose(choice)}
+            />
+          ))}
+        </ScrollView>
+      ) : (
+        <View style={[layout.row, styles.chosenRow]}>
+          <View style={styles.chosen}>
+            <Icon
+              name="bell"
+              tone={hasPassed ? 'passed' : 'text'}
+              size={size.iconSmall}
+            />
+            <Text
+              variant="small"
+              tone={hasPassed ? 'passed' : 'text'}
+              aria-live="polite"
+              style={styles.chosenText}
+            >
+              {hasPassed && isStored
+                ? formatDue(dueAt, now)
+                : formatDateTime(dueAt, now)}
+            </Text>
+            <Button
+              aria-label="Remove reminder"
+              icon="close"
+              kind="ghost"
+              onPress={() => choose(null)}
+            />
+          </View>
+          {pickButton}
+        </View>
+      )}
+      {pickerStart !== null && (
+        <DuePicker
+          initial={pickerStart}
+          onPick={(at) => onChange({ at })}
+          onClose={() => setPickerStart(null)}
+        />
+      )}
+      {hasPassed && !isStored && <Problem>{PAST_TIME_MESSAGE}</Problem>}
+      {due && limitation && (
+        <Text variant="small" tone="textSecondary">
+          {limitation}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chooser: { gap: space.sm },
+  bleed: { marginHorizontal: -space.gutter },
+  choices: { paddingHorizontal: space.gutter, paddingVertical: space.xs },
+  chosenRow: { paddingVertical: space.xs },
+  chip: { borderColor: color.track },
+  chosen: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    paddingLeft: space.md,
+    backgroundColor: color.accentWash,
+    borderRadius: radius.card,
+    boxShadow: `inset 0 0 0 ${size.hairline}px ${color.accent}`,
+  },
+  chosenText: { flexShrink: 1, marginLeft: space.xs, marginRight: -space.xs },
+});

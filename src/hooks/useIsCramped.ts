@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+import { size } from '../theme/metrics';
+import { useTextScale } from './useTextScale';
+
+/** A small phone, or a larger screen with large text. */
+export function useIsCramped(): boolean {
+  return useWindowDimensions().width / useTextScale() < size.crampedWindow;
+}

@@ -1,0 +1,20 @@
+import { FontDisplay, loadAsync } from 'expo-font';
+
+import { color } from '../theme/color';
+import { size } from '../theme/metrics';
+import { FONT_FILES } from '../theme/typography';
+
+for (const [name, uri] of Object.entries(FONT_FILES)) {
+  loadAsync(name, { uri, display: FontDisplay.SWAP }).catch(() => {});
+}
+
+document.head.appendChild(document.createElement('style')).textContent = `
+  :focus-visible:not(textarea) { outline: ${size.outline}px solid ${color.running}; outline-offset: ${size.outline}px }
+  * { scrollbar-width: thin; scrollbar-color: ${color.track} ${color.clear} }
+  ::backdrop { background: none }
+`;
+
+/** A page waits for neither fonts nor data, so the field takes typing at once. */
+export function useAssets(): boolean {
+  return true;
+}

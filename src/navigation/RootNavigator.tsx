@@ -1,0 +1,66 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { SwitchSheet } from '../screens/switch/SwitchSheet';
+import { TaskEditSheet } from '../screens/taskEdit/TaskEditSheet';
+import { useRuntime } from '../store/context';
+import { color } from '../theme/color';
+import { motion } from '../theme/metrics';
+import { linking, type RootRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+const THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: color.ground },
+};
+
+export function RootNavigator(): ReactNode {
+  const { store } = useRuntime();
+  const navigation = useNavigationContainerRef<RootRoutes>();
+  const [isReady, setReady] = useState(false);
+
+  // Actions and notifications name a destination, even before there is a navigator to show it.
+  useEffect(() => {
+    if (!isReady) return;
+    function follow(): void {
+      const { destination } = store.getState();
+      if (!destination) return;
+      store.setState({ destination: null });
+      if (navigation.getCurrentRoute()?.name !== destination)
+        navigation.navigate('Tabs', { screen: destination }, { pop: true });
+    }
+    follow();
+    return store.subscribe(follow);
+  }, [isReady, navigation, store]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={THEME}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Group
+          screenOptions={{
+            presentation: 'transparentModal',
+            animation: 'fade',
+            animationDuration: motion.exitMs,
+          }}
+        >
+          <Stack.Screen name="Switch" component={SwitchSheet} />
+          <Stack.Screen name="TaskEdit" component={TaskEditSheet} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Screen } from '../../components/Screen';
+import { useNudgedTask } from '../../hooks/useNudgedTask';
+import { useAppState, useDraft } from '../../store/context';
+import { layout } from '../../theme/layout';
+import { space } from '../../theme/metrics';
+import { SectionLabel } from '../../ui/SectionLabel';
+import { Text } from '../../ui/Text';
+import { CurrentTask } from './CurrentTask';
+import { ParkedRow } from './ParkedRow';
+import { RemindersBanner } from './RemindersBanner';
+import { ResumeOffer } from './ResumeOffer';
+import { StartForm } from './StartForm';
+import { useTrayScroll } from './useTrayScroll';
+
+export function FocusScreen(): ReactNode {
+  const isReady = useAppState(({ phase }) => phase.name === 'ready');
+  const current = useAppState(({ workspace }) => workspace.current);
+  const parked = useAppState(({ workspace }) => workspace.parked);
+  const offeredId = useAppState((state) => state.offeredId);
+  const [hadCurrentTask] = useDraft('hadCurrentTask');
+  const nudged = useNudgedTask();
+
+  const offered = current
+    ? undefined
+    : parked.find(({ id }) => id === offeredId);
+  const tray = offered ? parked.filter((task) => task !== offered) : parked;
+  const hasTray = isReady && (tray.length > 0 || !offered);
+
+  const list = useTrayScroll(current?.id, tray[0] === nudged);
+
+  const top = (
+    <View style={layout.stack}>
+      <RemindersBanner />
+      {offered && <ResumeOffer task={offered} isNudged={offered === nudged} />}
+      {current ? (
+        <CurrentTask task={current} />
+      ) : (
+        <StartForm
+          isSecondary={Boolean(offered)}
+          isUnseen={!isReady && hadCurrentTask}
+        />
+      )}
+      {hasTray && (
+        <SectionLabel style={styles.trayLabel}>
+          {tray.length > 0 ? `Parked · ${tray.length}` : 'Parked'}
+        </SectionLabel>
+      )}
+      {hasTray && tray.length === 0 && (
+        <Text variant="small" tone="textSecondary">
+          Nothing parked. When you switch, your task waits here.
+        </Text>
+      )}
+    </View>
+  );
+
+  return (
+    <Screen name="Focus">
+      <FlatList
+        ref={list}
+        data={tray}
+        // A row that has not been laid out yet is simply not scrolled to.
+        onScrollToIndexFailed={() => {}}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <ParkedRow
+            task={item}
+            isLatest={item === parked[0]}
+            isNudged={item === nudged}
+          />
+        )}
+        ListHeaderComponent={top}
+        initialNumToRender={4}
+        windowSize={3}
+        // Android would detach the field, and lose its focus, as it scrolls out of sight.
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[layout.column, layout.scrollEnd]}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ trayLabel: { marginTop: space.md } });

@@ -1,0 +1,78 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { NudgeAnswers } from '../../components/notices/NudgeAnswers';
+import { isLongParked } from '../../domain/editing';
+import type { Task } from '../../domain/records';
+import { useClock } from '../../hooks/useClock';
+import { REMINDER_WORDS } from '../../services/reminders/notice';
+import { useActions } from '../../store/context';
+import { layout } from '../../theme/layout';
+import { space } from '../../theme/metrics';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { ParkedSummary } from './ParkedSummary';
+
+interface Props {
+  task: Task;
+  isLatest: boolean;
+  isNudged: boolean;
+}
+
+export const ParkedRow = memo(function ParkedRow({
+  task,
+  isLatest,
+  isNudged,
+}: Props) {
+  const { pickUp, keepParked, remove } = useActions();
+  const isOld = useClock((now) => isLongParked(task, now));
+  const asksToGoBack = isNudged && !isOld;
+
+  return (
+    <Card isLit={asksToGoBack} style={styles.row}>
+      <Text variant="small" tone="running" aria-live="polite">
+        {isOld
+          ? 'Still want this?'
+          : asksToGoBack && REMINDER_WORDS.return.title}
+      </Text>
+      <View style={layout.wrappingRow}>
+        <ParkedSummary
+          task={task}
+          style={asksToGoBack || isOld ? layout.grow : layout.rowText}
+        />
+        <View style={[layout.wrappingRow, layout.rowEnd]}>
+          {isOld && (
+            <Button
+              label="Let it go"
+              kind="ghost"
+              onPress={() => remove(task.id)}
+            />
+          )}
+          {isOld && (
+            <Button
+              label="Keep"
+              kind="ghost"
+              onPress={() => keepParked(task.id)}
+            />
+          )}
+          {asksToGoBack ? (
+            <NudgeAnswers taskId={task.id} />
+          ) : (
+            <Button
+              label="Resume"
+              aria-label={`Resume ${task.title}`}
+              kind="outline"
+              shortcut={isLatest ? 'B' : undefined}
+              onPress={() => pickUp(task.id)}
+            />
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { marginTop: space.md },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { TaskSummary } from '../../components/TaskSummary';
+import { formatAgo, formatDuration } from '../../domain/durations';
+import type { Task } from '../../domain/records';
+import { useClock } from '../../hooks/useClock';
+import { Text } from '../../ui/Text';
+
+interface Props {
+  task: Task;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ParkedSummary({ task, style }: Props): ReactNode {
+  const ago = useClock((now) => formatAgo(now - (task.parkedAt ?? now)));
+  const facts = `parked ${ago} · ${formatDuration(task.accumulatedMs)} so far`;
+  return (
+    <TaskSummary
+      task={task}
+      spokenDetails={`${facts}. ${task.note ?? ''}`}
+      style={style}
+    >
+      <Text variant="small" tone="textSecondary">
+        {facts}
+      </Text>
+      {task.note && (
+        <Text variant="small" isUserText>
+          {task.note}
+        </Text>
+      )}
+    </TaskSummary>
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { needsReminders } from '../../domain/reminders';
+import { useAppState } from '../../store/context';
+import { radius } from '../../theme/metrics';
+import { Button } from '../../ui/Button';
+
+export function RemindersBanner(): ReactNode {
+  const navigation = useNavigation();
+  const isShown = useAppState(
+    ({ remindersBlocked, workspace }) =>
+      remindersBlocked && needsReminders(workspace),
+  );
+  if (!isShown) return null;
+  return (
+    <Button
+      label="Reminders are off"
+      accessibilityHint="Opens Settings"
+      icon="bellOff"
+      style={styles.banner}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ banner: { borderRadius: radius.md } });

@@ -1,0 +1,60 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Task } from '../../domain/records';
+import { REMINDER_WORDS } from '../../services/reminders/notice';
+import { useActions } from '../../store/context';
+import { layout } from '../../theme/layout';
+import { space } from '../../theme/metrics';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { ParkedSummary } from './ParkedSummary';
+
+/** After Done, the task that was parked last. */
+export function ResumeOffer({
+  task,
+  isNudged,
+}: {
+  task: Task;
+  isNudged: boolean;
+}): ReactNode {
+  const { pickUp, declineOffer, dismissNudge } = useActions();
+  const resume = useRef<View>(null);
+  useEffect(() => resume.current?.focus(), []);
+
+  function decline(): void {
+    declineOffer();
+    if (isNudged) void dismissNudge();
+  }
+
+  return (
+    <Card isLit style={[layout.stack, styles.offer]}>
+      <View>
+        <Text variant="small" tone="running">
+          {isNudged ? REMINDER_WORDS.return.title : 'Pick this back up?'}
+        </Text>
+        <ParkedSummary task={task} />
+      </View>
+      <Button
+        ref={resume}
+        label="Resume"
+        aria-label={`Resume ${task.title}`}
+        icon="play"
+        kind="primary"
+        size="large"
+        shortcut="B"
+        onPress={() => pickUp(task.id)}
+      />
+      <Button
+        label={REMINDER_WORDS.return.later}
+        kind="ghost"
+        onPress={decline}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: { marginTop: space.sm, marginBottom: space.md, paddingTop: space.lg },
+});

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { layout } from '../../theme/layout';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+
+interface Props {
+  warning: string;
+  action: string;
+  isDisabled: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+  children?: ReactNode;
+}
+
+/** The last step before something that cannot be undone. */
+export function Confirm({
+  warning,
+  action,
+  isDisabled,
+  onConfirm,
+  onCancel,
+  children,
+}: Props): ReactNode {
+  return (
+    <Card style={layout.stack}>
+      <Text role="alert">{warning}</Text>
+      {children}
+      <View style={layout.wrappingRow}>
+        <Button label="Cancel" style={layout.share} onPress={onCancel} />
+        <Button
+          label={action}
+          kind="danger"
+          disabled={isDisabled}
+          style={layout.share}
+          onPress={onConfirm}
+        />
+      </View>
+    </Card>
+  );
+}

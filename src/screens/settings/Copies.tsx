@@ -1,0 +1,64 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { CheckedCopy } from '../../store/actions/data';
+import { useActions } from '../../store/context';
+import { layout } from '../../theme/layout';
+import { Button } from '../../ui/Button';
+import { Problem } from '../../ui/Problem';
+import { Confirm } from './Confirm';
+
+const tasks = (count: number) =>
+  `${count.toLocaleString()} ${count === 1 ? 'task' : 'tasks'}`;
+
+export function Copies(): ReactNode {
+  const { saveCopy, chooseCopy, restoreCopy } = useActions();
+  const [copy, setCopy] = useState<CheckedCopy | null>(null);
+  const [problem, setProblem] = useState<string | null>(null);
+  const [isBusy, setBusy] = useState(false);
+
+  async function whileBusy(work: () => Promise<unknown>): Promise<void> {
+    setBusy(true);
+    await work();
+    setBusy(false);
+  }
+
+  function choose(): void {
+    setCopy(null);
+    setProblem(null);
+    chooseCopy().then(setCopy, ({ message }: Error) =>
+      setProblem(`${message} Nothing was changed.`),
+    );
+  }
+
+  return (
+    <>
+      <View style={layout.wrappingRow}>
+        <Button
+          label="Save a copy"
+          disabled={isBusy}
+          style={layout.share}
+          onPress={() => whileBusy(saveCopy)}
+        />
+        <Button
+          label="Restore a copy"
+          disabled={isBusy}
+          style={layout.share}
+          onPress={choose}
+        />
+      </View>
+      {problem && <Problem>{problem}</Problem>}
+      {copy && (
+        <Confirm
+          warning={`This replaces everything here (${tasks(copy.tasksHere)}, their time and your settings) with the copy’s ${tasks(copy.records.tasks.length)}.`}
+          action="Replace"
+          isDisabled={isBusy}
+          onConfirm={() =>
+            whileBusy(async () => (await restoreCopy(copy)) && setCopy(null))
+          }
+          onCancel={() => setCopy(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Screen } from '../../components/Screen';
+import { useAppState, useRuntime } from '../../store/context';
+import { layout } from '../../theme/layout';
+import { space } from '../../theme/metrics';
+import { Card } from '../../ui/Card';
+import { SectionLabel } from '../../ui/SectionLabel';
+import { Text } from '../../ui/Text';
+import { Copies } from './Copies';
+import { DeleteAll } from './DeleteAll';
+import { PermissionCard } from './PermissionCard';
+import { ToggleRow } from './ToggleRow';
+
+export function SettingsScreen(): ReactNode {
+  const hasLiveActivity = useRuntime().services.liveActivity !== null;
+  const isReady = useAppState(({ phase }) => phase.name === 'ready');
+  return (
+    <Screen name="Settings">
+      {isReady && (
+        <ScrollView
+          contentContainerStyle={[
+            layout.column,
+            layout.stack,
+            layout.scrollEnd,
+          ]}
+          keyboardShouldPersistTaps="handled"
+        >
+          <SectionLabel style={styles.section}>Reminders</SectionLabel>
+          <Card>
+            <ToggleRow
+              toggle="returnRemindersOn"
+              label="Return reminders"
+              detail="One nudge, a minute after a switch"
+            />
+            <ToggleRow
+              toggle="dueRemindersOn"
+              label="Due reminders"
+              detail="At the time you set"
+            />
+            {hasLiveActivity && (
+              <ToggleRow
+                toggle="liveActivityOn"
+                label="Live activity"
+                detail="The timer, outside the app"
+              />
+            )}
+          </Card>
+          <PermissionCard />
+          <SectionLabel style={styles.section}>Your data</SectionLabel>
+          <Text variant="small" tone="textSecondary">
+            Everything stays on this device.
+          </Text>
+          <Copies />
+          <DeleteAll />
+        </ScrollView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ section: { marginTop: space.md } });

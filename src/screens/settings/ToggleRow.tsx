@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Toggle } from '../../domain/records';
+import { useActions, useAppState } from '../../store/context';
+import { color } from '../../theme/color';
+import { layout } from '../../theme/layout';
+import { radius, size, space } from '../../theme/metrics';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+
+interface Props {
+  toggle: Toggle;
+  label: string;
+  detail: string;
+}
+
+/** The whole row is the switch, so it is easy to hit. */
+export function ToggleRow({ toggle, label, detail }: Props): ReactNode {
+  const { setToggle } = useActions();
+  const isOn = useAppState(({ workspace }) => workspace.settings[toggle]);
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      accessibilityHint={detail}
+      onPress={() => setToggle(toggle, !isOn)}
+      style={[layout.row, styles.row]}
+    >
+      <View style={layout.fill}>
+        <Text>{label}</Text>
+        <Text variant="small" tone="textSecondary">
+          {detail}
+        </Text>
+      </View>
+      <View style={[styles.track, isOn && styles.on]}>
+        <View style={styles.thumb} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.sm, borderRadius: radius.sm },
+  track: {
+    width: size.control,
+    padding: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: color.borderStrong,
+  },
+  on: { backgroundColor: color.accent, alignItems: 'flex-end' },
+  thumb: {
+    width: size.icon,
+    height: size.icon,
+    borderRadius: radius.pill,
+    backgroundColor: color.text,
+  },
+});

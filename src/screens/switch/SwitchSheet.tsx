@@ -1,0 +1,80 @@
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { Sheet } from '../../components/Sheet';
+import { SuggestionList } from '../../components/SuggestionList';
+import { TitleField } from '../../components/TitleField';
+import { WillWait } from '../../components/WillWait';
+import type { Task } from '../../domain/records';
+import { checkNote, titleKey } from '../../domain/titles';
+import { useSheetTask } from '../../hooks/useSheetTask';
+import { useTaskEntry } from '../../hooks/useTaskEntry';
+import { useAppState } from '../../store/context';
+import { Button } from '../../ui/Button';
+import { Text } from '../../ui/Text';
+
+const MOST_PICKS = 5;
+
+function SwitchForm({
+  leaving,
+  close,
+}: {
+  leaving: Task;
+  close: () => void;
+}): ReactNode {
+  const backlog = useAppState(({ workspace }) => workspace.backlog);
+  const whenEmpty = useMemo(() => backlog.slice(0, MOST_PICKS), [backlog]);
+  const [note, setNote] = useState(leaving.note ?? '');
+  const { field, list, isValid, start, saveForLater } = useTaskEntry({
+    whenEmpty,
+    note,
+    onDone: close,
+  });
+  const noteCheck = checkNote(note);
+  const unlisted = backlog.length - whenEmpty.length;
+
+  function cancel(): void {
+    field.onChange('');
+    close();
+  }
+
+  return (
+    <Sheet name="Switch" onClose={close} onCancel={cancel}>
+      <TitleField {...field} label="What came up?" focusOn selectsOnFocus />
+      {titleKey(list.typed) !== titleKey(leaving.title) && (
+        <WillWait title={leaving.title} />
+      )}
+      <TitleField
+        label="Where did you leave off? (optional)"
+        value={note}
+        check={noteCheck}
+        onChange={setNote}
+        onSubmit={() => field.onSubmit(field.value)}
+      />
+      <Button
+        label="Park and start"
+        kind="primary"
+        size="large"
+        disabled={!isValid || !noteCheck.isValid}
+        onPress={start}
+      />
+      <Button
+        label="Save for later instead"
+        kind="ghost"
+        disabled={!isValid}
+        onPress={saveForLater}
+      />
+      <SuggestionList {...list} emptyLabel="Pick from backlog" />
+      {!list.typed && unlisted > 0 && (
+        <Text
+          variant="small"
+          tone="textSecondary"
+        >{`Type to find the other ${unlisted}.`}</Text>
+      )}
+    </Sheet>
+  );
+}
+
+export function SwitchSheet(): ReactNode {
+  const [leaving, close] = useSheetTask(({ current }) => current);
+  return leaving && <SwitchForm leaving={leaving} close={close} />;
+}
