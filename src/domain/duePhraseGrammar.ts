@@ -7,15 +7,43 @@ const any = (...choices: string[]) => `(?:${choices.join('|')})`;
 
 const NUMBER_WORD =
   'one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve';
-export const NUMBER_WORDS = NUMBER_WORD.split('|');
+
+/** Words that chrono-node does not know in every place, and what it is shown for them. */
+export const PLAIN_SPELLINGS: Record<string, string> = {
+  'an hour and a half': '90 minutes',
+  'a couple of': '2',
+  'a couple': '2',
+  'forty-five': '45',
+  'forty five': '45',
+  forty: '40',
+  thirty: '30',
+  twenty: '20',
+  fifteen: '15',
+  ...Object.fromEntries(
+    NUMBER_WORD.split('|').map((word, index) => [word, String(index + 1)]),
+  ),
+  'the day after tomorrow': 'in 2 days',
+  'day after tomorrow': 'in 2 days',
+  'later today': 'today',
+  the: '',
+  tmrw: 'tomorrow',
+  tmr: 'tomorrow',
+  tomoz: 'tomorrow',
+  tommorow: 'tomorrow',
+  tommorrow: 'tomorrow',
+  tomorow: 'tomorrow',
+  tues: 'tue',
+  noon: '12pm',
+  midday: '12pm',
+};
 const AMOUNT = any(
   '\\d{1,3}(?:\\.\\d)? ?',
-  `(?:${NUMBER_WORD}|an?|a couple(?: of)?) `,
+  `(?:${NUMBER_WORD}|fifteen|twenty|thirty|forty(?:[ -]five)?|an?|a couple(?: of)?) `,
 );
 const HOURS = `${AMOUNT}(?:hours?|hrs?|h)`;
 const MINUTES = `${AMOUNT}(?:minutes?|mins?|m)`;
 const DURATION = any(
-  `${HOURS}(?:(?: and)? ?${MINUTES})?`,
+  `${HOURS}(?:(?: and)? ?${MINUTES}| ?[0-5]\\d)?`,
   MINUTES,
   'half an hour',
   'an hour and a half',
@@ -34,7 +62,7 @@ const DATE = any(
   '20\\d\\d-\\d\\d-\\d\\d',
 );
 const NEAR_DAY =
-  '(?:today|tonight|(?:the )?day after tomorrow|tomorrow|tomm?orr?ow|tmrw?|tomoz)';
+  '(?:(?:later )?today|tonight|(?:the )?day after tomorrow|tomorrow|tomm?orr?ow|tmrw?|tomoz)';
 const DAYS_AHEAD = any(
   `in (?:\\d{1,2}|${NUMBER_WORD}) (?:days?|weeks?)`,
   'in a week',
@@ -54,7 +82,7 @@ const day = (isAlone: boolean) =>
   );
 
 const PART = '(?<part>morning|afternoon|evening|night)';
-const AT = any('at ', '@ ?');
+const AT = any('(?<!\\blook )at ', '@ ?');
 const AT_OR_BY = any(AT, BY, '(?:at )?(?:about|around) ');
 const HOUR_12 = `(?:1[0-2]|0?[1-9]|${NUMBER_WORD})`;
 const MINUTE = '[:.][0-5]\\d';
@@ -84,16 +112,36 @@ const SHAPES = [
   time(true),
 ].map((shape) => new RegExp(` ${shape}[.!?]*$`, 'i'));
 
-/** After these words a time is what the task is about, and not when it is due. */
-const MAKES_IT_A_TOPIC = new RegExp(
-  `(?:^| )${any(
-    'for|from|of|about|since|until|till|to|and|or|than|before|after|between|is|was|at|@',
-    'the|a|an|my|our|your|every|each|last|this|next|that',
-    'black|good|cyber|easter|palm|ash|shrove|pancake|super|freaky|taco|ruby|blue|usa',
-    `yesterday|${FULL_WEEKDAY}|\\d+[/.-]\\d+(?:[/.-]\\d+)?|\\d+(?:st|nd|rd|th)|\\d+(?::\\d\\d)? ?[ap]m(?: [-–])?|\\d+ [-–]`,
-  )}$`,
-  'i',
+const endsWith = (...words: string[]) =>
+  new RegExp(`(?:^| )${any(...words)},?$`, 'i');
+
+/** "Slides for Monday": the time is what the task is about. */
+const PREPOSITION = endsWith(
+  'for|from|of|about|since|until|till|to|and|or|than|before|after|between|is|was|at|@',
 );
+/** "Every Monday", "Black Friday", "the 9am": a name or a habit. */
+const QUALIFIER = endsWith(
+  'the|a|an|my|our|your|every|each|other|last|this|next|that',
+  'black|good|cyber|easter|palm|ash|shrove|pancake|super|freaky|taco|ruby|blue',
+);
+/** "3/4 at 5pm", "2pm - 4pm": the time goes with a day or a range that was not read. */
+const UNREAD_DATE = endsWith(
+  `yesterday|daily|day|week|weekend|month|year|${FULL_WEEKDAY}s?|(?:\\d+|in) ${MONTH}|${MONTH} \\d+`,
+  '\\d+[/-]\\d+(?:[/-]\\d+)?|\\d+\\.\\d+\\.\\d+|\\d+(?:st|nd|rd|th)|\\d+(?::\\d\\d)? ?(?:[ap]m(?: [-–])?|[-–])',
+);
+
+function belongsToTitle(
+  before: string,
+  phrase: string,
+  parts: PhraseParts,
+): boolean {
+  const hasDay =
+    parts.duration ?? parts.near ?? parts.date ?? parts.weekday ?? parts.today;
+  if (!hasDay && UNREAD_DATE.test(before)) return true;
+  if (/^(?:(?:in|at|on|by|due) |@)/i.test(phrase)) return false;
+  const isAdverb = parts.near !== undefined && phrase.startsWith(parts.near);
+  return PREPOSITION.test(before) || (!isAdverb && QUALIFIER.test(before));
+}
 
 export type PhraseParts = Partial<
   Record<
@@ -120,6 +168,9 @@ export function matchPhrase(text: string): PhraseMatch | null {
 
   const before = padded.slice(1, longest.index);
   const title = before.replace(/[ ,;:–—-]+$/, '');
-  if (!title || MAKES_IT_A_TOPIC.test(before)) return null;
-  return { title, phrase: longest[0].trim(), parts: longest.groups ?? {} };
+  const phrase = longest[0].trim();
+  const parts = longest.groups ?? {};
+  return title && !belongsToTitle(before, phrase, parts)
+    ? { title, phrase, parts }
+    : null;
 }

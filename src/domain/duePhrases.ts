@@ -3,7 +3,7 @@ import { casual as chrono } from 'chrono-node/en';
 import { atTimeOfDay, calendarDaysBetween, dayStart } from './calendar';
 import {
   matchPhrase,
-  NUMBER_WORDS,
+  PLAIN_SPELLINGS,
   type PhraseParts,
 } from './duePhraseGrammar';
 import { isAhead, PART_OF_DAY_HOURS, type DueChoice } from './dueTimes';
@@ -23,6 +23,19 @@ export interface DuePhrase {
   due: DueChoice;
 }
 
+const ODD_SPELLING = new RegExp(
+  `\\b(?:${Object.keys(PLAIN_SPELLINGS).join('|')})\\b`,
+  'g',
+);
+
+function respell(words: string): string {
+  return words
+    .toLowerCase()
+    .replace(ODD_SPELLING, (odd) => PLAIN_SPELLINGS[odd] ?? odd)
+    .replace('  ', ' ')
+    .trim();
+}
+
 /** chrono's reading of the whole of `words`. Reading only a part would be a guess. */
 function readWhole(words: string, reference: Date) {
   const [result] = chrono.parse(words, reference, { forwardDate: true });
@@ -30,9 +43,7 @@ function readWhole(words: string, reference: Date) {
 }
 
 function readDuration(duration: string): DueChoice | null {
-  const words = duration
-    .replace(/an hour and a half/i, '90 minutes')
-    .replace(/a couple( of)?/i, '2');
+  const words = respell(duration).replace(/\d$/, '$&m');
   const end = readWhole(`in ${words}`, STEADY_DAY);
   return end && { inMs: end.date().getTime() - STEADY_DAY.getTime() };
 }
@@ -46,15 +57,15 @@ function readDays(
   if (today) return [now];
   if (!named) return [now, dayStart(now, 1)];
 
-  const words = named
-    .replace(/(the )?day after tomorrow/i, 'in 2 days')
-    .replace(/^(tom|tmr).*/i, 'tomorrow')
-    .replace(/\bthe /i, '');
   // From the start of today, so that today's own date or weekday is not pushed on.
-  const day = readWhole(words, new Date(dayStart(now)))
-    ?.date()
-    .getTime();
-  if (day === undefined) return [];
+  const reading = readWhole(respell(named), new Date(dayStart(now)));
+  if (!reading) return [];
+  const day = reading.date().getTime();
+  if (
+    reading.isCertain('weekday') &&
+    reading.get('weekday') !== reading.date().getDay()
+  )
+    return [];
   if (
     date &&
     !/\d{4}/.test(date) &&
@@ -74,10 +85,7 @@ function readTimes({ time, part: namedPart, near }: PhraseParts): TimeOfDay[] {
   if (!time) return [[PART_OF_DAY_HOURS[part ?? 'morning'], 0]];
   if (/midnight/i.test(time)) return [[24, 0]];
 
-  const digits = time
-    .replace(/^[a-z]+/i, (word) =>
-      String(NUMBER_WORDS.indexOf(word.toLowerCase()) + 1 || '12pm'),
-    )
+  const digits = respell(time)
     .replace(/ o.?clock/i, '')
     .replace(/\.(?=\d)/, ':')
     .replace('.', '');
