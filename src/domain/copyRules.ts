@@ -3,6 +3,12 @@ import { isCurrent, type Records, type Task } from './records';
 function taskFault(task: Task, sessionMs: number): string | null {
   if (task.status === 'done' && task.completedAt === null)
     return 'is done but has no completedAt';
+  if (
+    task.status !== 'done' &&
+    task.status !== 'deleted' &&
+    task.completedAt !== null
+  )
+    return 'has a completedAt but is not done';
   if (task.status === 'parked' && task.parkedAt === null)
     return 'is parked but has no parkedAt';
   if (task.accumulatedMs !== sessionMs)

@@ -1,4 +1,5 @@
 import { dayStart } from './calendar';
+import { MINUTE } from './durations';
 import type { Instant, Session } from './records';
 
 const CHART_DAYS = 30;
@@ -24,6 +25,7 @@ export interface ChartPoint {
 
 export interface Stats {
   period: Period;
+  /** Nothing to show yet: no finish, no switch and under a minute of focus. */
   isEmpty: boolean;
   focusMs: number;
   completed: number;
@@ -98,7 +100,7 @@ export function summarise(
       : bankedMs + timeWithin(open, from, to, now);
   return {
     period,
-    isEmpty: focusMs + started + completed + interruptions === 0,
+    isEmpty: focusMs < MINUTE && completed + interruptions === 0,
     focusMs,
     completed,
     interruptions,

@@ -3,9 +3,9 @@ import { SECOND } from '../domain/durations';
 const TOLERANCE_MS = 5 * SECOND;
 
 export interface ClockWatch {
-  /** How far the wall clock has been set back since the last `settle`. */
+  /** How far the wall clock has been set back, less what has been settled. */
   setBackMs(): number;
-  settle(): void;
+  settle(ms: number): void;
 }
 
 /** Compares the wall clock with one that cannot be set. Sleep only ever moves the wall clock ahead. */
@@ -20,8 +20,8 @@ export function createClockWatch(): ClockWatch {
       if (drop > TOLERANCE_MS) pendingMs += Math.round(drop);
       return pendingMs;
     },
-    settle() {
-      pendingMs = 0;
+    settle(ms) {
+      pendingMs -= ms;
     },
   };
 }

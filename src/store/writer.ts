@@ -57,9 +57,11 @@ export function createWriter({
     alongside?: Alongside,
   ): Promise<void> {
     return queue(async (sql) => {
-      if (await apply(sql, followClock(clock.setBackMs())))
-        onCommitted('upkeep');
-      clock.settle();
+      const setBackMs = clock.setBackMs();
+      const hasMoved = await apply(sql, followClock(setBackMs));
+      clock.settle(setBackMs);
+      // Even with nothing to move, a due time may now be ahead again.
+      if (hasMoved || setBackMs > 0) onCommitted('upkeep');
       if (await apply(sql, rule, alongside)) onCommitted(cause);
     });
   }

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
 import type { Period } from '../../domain/stats';
+import { useAppState } from '../../store/context';
 import { layout } from '../../theme/layout';
 import { space } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
@@ -21,6 +22,7 @@ const PERIODS: [Period, string][] = [
 
 export function StatsScreen(): ReactNode {
   const [period, setPeriod] = useState<Period>('today');
+  const hasTask = useAppState(({ workspace }) => workspace.current !== null);
   const result = useStats(period);
   const stats = typeof result === 'string' ? null : result;
   const Chart = stats?.period === 'today' ? TodayChart : DailyChart;
@@ -50,6 +52,11 @@ export function StatsScreen(): ReactNode {
         {stats?.isEmpty && (
           <Text tone="textSecondary" style={layout.centredText}>
             Start a task to see numbers.
+          </Text>
+        )}
+        {stats?.isEmpty && hasTask && (
+          <Text variant="small" tone="textSecondary" style={layout.centredText}>
+            Yours show after its first minute.
           </Text>
         )}
         {stats && !stats.isEmpty && <Chart points={stats.chart} />}
