@@ -1,0 +1,210 @@
+import fc from 'fast-check';
+
+import { readWorkspace } from '../../src/db/reads';
+import { MINUTE } from '../../src/domain/durations';
+import { launchedDevice } from '../support/device';
+import { MISHAPS, perform, randomUse, USER_STEPS } from '../support/randomUse';
+
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+const byId = (list) => [...list].sort((a, b) => a.id.localeCompare(b.id));
+
+function forRandomUse(steps, numRuns, check) {
+  const property = fc.asyncProperty(randomUse(steps), async (use) => {
+    const device = await launchedDevice();
+    try {
+      await check(device, use);
+    } finally {
+      device.kill();
+      device.database.close();
+    }
+  });
+  return fc.assert(property, { seed: 20270106, numRuns });
+}
+
+/** Worked out from the stored rows alone, without the app's rules. */
+function rightReminders({ tasks, switches, settings: [settings] }, permission) {
+  if (permission !== 'granted') return [];
+  const last = switches.at(-1);
+  const parked = tasks.find(
+    ({ id, status }) => id === last?.fromTaskId && status === 'parked',
+  );
+  const nudges =
+    parked && !last.returnedAt && !last.nudgeDismissed
+      ? [[last.at + MINUTE, parked.title]]
+      : [];
+  const due = tasks
+    .filter(
+      ({ status, dueAt, dueSeen }) => status === 'backlog' && dueAt && !dueSeen,
+    )
+    .map(({ dueAt, title }) => [dueAt, title]);
+  return [
+    ...(settings?.returnRemindersOn === 0 ? [] : nudges),
+    ...(settings?.dueRemindersOn === 0 ? [] : due),
+  ]
+    .filter(([at]) => at > Date.now())
+    .sort();
+}
+
+test('actions, clock jumps, relaunches and failed writes keep every promise', () =>
+  forRandomUse([...USER_STEPS, ...MISHAPS], 120, async (device, use) => {
+    let earlier = [];
+    for (const step of use) {
+      // A fault is aimed at the next write, and not at a launch or these checks.
+      if (/relaunch|setClockBack/.test(step[0])) device.failStatement(0);
+      await perform(device, step);
+      if (step[0] === 'failStatement') continue;
+      device.failStatement(0);
+
+      const stored = device.dump();
+      const { tasks, sessions } = stored;
+      const withStatus = (...statuses) =>
+        tasks.filter(({ status }) => statuses.includes(status));
+      expect(withStatus('active', 'paused').length).toBeLessThanOrEqual(1);
+      expect(
+        sessions
+          .filter(({ endedAt }) => endedAt === null)
+          .map(({ taskId }) => taskId),
+      ).toEqual(withStatus('active').map(({ id }) => id));
+
+      for (const task of tasks) {
+        const closed = sessions.filter(
+          ({ taskId, endedAt }) => taskId === task.id && endedAt !== null,
+        );
+        expect(task.accumulatedMs).toBe(
+          sum(closed.map(({ startedAt, endedAt }) => endedAt - startedAt)),
+        );
+      }
+      earlier.forEach(({ id, accumulatedMs }, index) => {
+        expect(tasks[index].id).toBe(id);
+        expect(tasks[index].accumulatedMs).toBeGreaterThanOrEqual(
+          accumulatedMs,
+        );
+      });
+      earlier = tasks;
+
+      const unordered = (workspace) => ({
+        ...workspace,
+        parked: byId(workspace.parked),
+        backlog: byId(workspace.backlog),
+      });
+      expect(unordered(device.state().workspace)).toEqual(
+        unordered(await readWorkspace(device.sql)),
+      );
+
+      const pending = [...device.reminders.pending.values()].map(
+        ({ fireAt, body }) => [fireAt, body],
+      );
+      expect(pending.sort()).toEqual(
+        rightReminders(stored, device.reminders.permission),
+      );
+      const nudges = device.reminders.sent
+        .filter(({ kind }) => kind === 'return')
+        .map(({ id }) => id);
+      expect(new Set(nudges).size).toBe(nudges.length);
+    }
+  }));
+
+describe.each([
+  ['Europe/London', '2027-03-27T20:00Z'],
+  ['America/New_York', '2027-11-06T22:00Z'],
+  ['America/Santiago', '2027-09-04T20:00Z'],
+  ['Australia/Lord_Howe', '2027-04-03T08:00Z'],
+  ['Pacific/Kiritimati', '2027-01-06T05:00Z'],
+  ['Pacific/Pago_Pago', '2027-01-06T05:00Z'],
+])('in %s from %s', (zone, from) => {
+  test('statistics match a count made minute by minute', () => {
+    globalThis.setTimeZone(zone);
+    return forRandomUse(USER_STEPS, 12, async (device, use) => {
+      jest.setSystemTime(new Date(from));
+      await device.relaunch();
+      for (const step of use) await perform(device, step);
+
+      const dayOf = (at) => new Date(at).toDateString();
+      const tasks = device
+        .rows('tasks')
+        .filter(({ status }) => status !== 'deleted');
+      const counts = (taskId) => tasks.some(({ id }) => id === taskId);
+      const minutes = [];
+      for (const { taskId, startedAt, endedAt } of device.rows('sessions')) {
+        for (
+          let at = startedAt;
+          counts(taskId) && at < (endedAt ?? Date.now());
+          at += MINUTE
+        )
+          minutes.push(dayOf(at));
+      }
+      const focusOn = (at) =>
+        minutes.filter((day) => day === dayOf(at)).length * MINUTE;
+
+      for (const period of ['today', 'allTime']) {
+        const isIn = (at) =>
+          at !== null &&
+          (period === 'allTime' || dayOf(at) === dayOf(Date.now()));
+        const done = tasks.filter(({ completedAt }) => isIn(completedAt));
+        const started = tasks.filter(({ firstStartedAt }) =>
+          isIn(firstStartedAt),
+        );
+        const stats = await device.act('readStats', period);
+        expect(stats).toMatchObject({
+          focusMs:
+            period === 'today' ? focusOn(Date.now()) : minutes.length * MINUTE,
+          completed: done.length,
+          interruptions: device
+            .rows('switches')
+            .filter(
+              (row) =>
+                isIn(row.at) && counts(row.fromTaskId) && counts(row.toTaskId),
+            ).length,
+          averageMs: done.length
+            ? Math.floor(
+                sum(done.map((task) => task.accumulatedMs)) / done.length,
+              )
+            : null,
+          completionPercent: started.length
+            ? Math.min(100, Math.floor((100 * done.length) / started.length))
+            : null,
+        });
+        if (period === 'today')
+          expect(stats.chart.at(-1).ms).toBe(stats.focusMs);
+        else
+          expect(stats.chart.map(({ ms }) => ms)).toEqual(
+            stats.chart.map(({ at }) => focusOn(at)),
+          );
+        if (period === 'allTime')
+          expect(new Set(stats.chart.map(({ at }) => dayOf(at))).size).toBe(30);
+      }
+    });
+  });
+});
+
+test('save, then restore, loses nothing', () =>
+  forRandomUse(USER_STEPS, 40, async (device, use) => {
+    for (const step of use) await perform(device, step);
+    await device.act('saveCopy');
+    await device.act('pause');
+    const { tasks, sessions, switches } = device.dump();
+    const isKept = (id) =>
+      tasks.some((task) => task.id === id && task.status !== 'deleted');
+
+    const other = await launchedDevice();
+    other.offerFile(device.savedFile);
+    await other.act('restoreCopy', await other.act('chooseCopy'));
+    other.kill();
+
+    const withoutId = ({ returnNotificationId, dueNotificationId, ...row }) =>
+      row;
+    expect(other.rows('tasks').map(withoutId)).toEqual(
+      tasks.filter(({ id }) => isKept(id)).map(withoutId),
+    );
+    expect(other.rows('sessions')).toEqual(
+      sessions.filter(({ taskId }) => isKept(taskId)),
+    );
+    expect(other.rows('switches').map(withoutId)).toEqual(
+      switches
+        .filter((row) => isKept(row.fromTaskId) && isKept(row.toTaskId))
+        .map(withoutId),
+    );
+    expect(other.state().workspace.settings).toEqual(
+      device.state().workspace.settings,
+    );
+  }));

@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+
+import { startRuntime } from '../../src/init/runtime';
+import { createMemoryReminders } from './memoryReminders';
+import { openSqlite } from './sqlite';
+
+const { setImmediate } = jest.requireActual('node:timers');
+
+/** Lets every promise that can settle do so. */
+export const settle = () => new Promise((resolve) => setImmediate(resolve));
+
+const runtimes = [];
+afterEach(() => runtimes.splice(0).forEach((runtime) => runtime.stop()));
+
+function createRecordingActivity() {
+  const activity = { calls: [], showing: null };
+  const record =
+    (name) =>
+    async (state = null) => {
+      activity.calls.push(name);
+      activity.showing = state;
+    };
+  return Object.assign(activity, {
+    start: record('start'),
+    update: record('update'),
+    end: record('end'),
+  });
+}
+
+/** A phone: what it stores and shows lasts across launches of the app. */
+export function createDevice(databasePath?) {
+  const storage = openSqlite(databasePath);
+  const drafts = new Map();
+
+  const device = {
+    ...storage,
+    reminders: createMemoryReminders(),
+    activity: createRecordingActivity(),
+    savedFile: null,
+    fileToPick: null,
+    openLink: null,
+    runtime: null,
+
+    async launch() {
+      device.runtime = startRuntime(device.services);
+      runtimes.push(device.runtime);
+      await settle();
+      return device.runtime;
+    },
+    kill: () => device.runtime.stop(),
+    relaunch() {
+      device.kill();
+      return device.launch();
+    },
+
+    /** Time passes with the app's timers held, as in sleep or with the app closed. */
+    async wait(ms) {
+      jest.setSystemTime(Date.now() + ms);
+      device.reminders.fireDue();
+      await settle();
+    },
+
+    /** Runs an action and all that follows from it. */
+    async act(name, ...args) {
+      const result = await device.runtime.actions[name](...args);
+      await settle();
+      return result;
+    },
+
+    state: () => device.runtime.store.getState(),
+    task: (title) =>
+      storage.rows('tasks').findLast((task) => task.title === title),
+    dump: () =>
+      Object.fromEntries(
+        ['tasks', 'sessions', 'switches', 'settings'].map((table) => [
+          table,
+          storage.rows(table),
+        ]),
+      ),
+    pendingBodies: () =>
+      [...device.reminders.pending.values()].map(({ body }) => body).sort(),
+    offerFile(contents) {
+      const bytes = Uint8Array.from(Buffer.from(contents));
+      device.fileToPick = {
+        size: bytes.length,
+        read: async () => bytes.buffer,
+      };
+    },
+  };
+
+  device.services = {
+    openDatabase: async () => storage.sql,
+    reminders: device.reminders,
+    liveActivity: device.activity,
+    files: {
+      save: async (_, text) => Boolean((device.savedFile = text)),
+      pick: async () => device.fileToPick,
+    },
+    draftStorage: {
+      getItem: (key) => drafts.get(key) ?? null,
+      setItem: (key, value) => drafts.set(key, value),
+      removeItem: (key) => drafts.delete(key),
+    },
+    lightTap: jest.fn(async () => {}),
+    newId: randomUUID,
+    onLink(listener) {
+      device.openLink = listener;
+      return () => {};
+    },
+  };
+  return device;
+}
+
+export async function launchedDevice(databasePath?) {
+  const device = createDevice(databasePath);
+  await device.launch();
+  return device;
+}

@@ -1,0 +1,87 @@
+import fc from 'fast-check';
+
+import { DAY, HOUR, MINUTE, SECOND } from '../../src/domain/durations';
+import { settle } from './device';
+
+const title = fc.constantFrom(
+  'Report',
+  'report',
+  'Call mum',
+  'Résumé',
+  '日本語 😀',
+  `"Quoted" <b> 100%_'`,
+  'Taxes',
+  'Walk',
+);
+const due = fc.option(
+  fc.constantFrom(30 * SECOND, HOUR, 3 * DAY).map((inMs) => ({ inMs })),
+);
+const position = fc.nat(20);
+
+const step = (name, args = [], weight = 1) => ({
+  weight,
+  arbitrary: fc.tuple(fc.constant(name), ...args),
+});
+
+export const USER_STEPS = [
+  step('start', [title, fc.constantFrom(undefined, '', 'Page two')], 4),
+  step('pickUp', [position], 3),
+  step('finish', [position], 2),
+  step('remove', [position]),
+  step('undo', [], 2),
+  step('pause'),
+  step('continueTimer'),
+  step('dismissNudge'),
+  step('trimLongSession'),
+  step('keepLongSession'),
+  step('keepParked', [position]),
+  step('add', [title, due], 2),
+  step('edit', [position, fc.record({ title, due }, { requiredKeys: [] })]),
+  step('setToggle', [
+    fc.constantFrom('returnRemindersOn', 'dueRemindersOn', 'liveActivityOn'),
+    fc.boolean(),
+  ]),
+  step(
+    'wait',
+    [fc.constantFrom(1, 20, 50, 400, 800).map((minutes) => minutes * MINUTE)],
+    4,
+  ),
+];
+
+export const MISHAPS = [
+  step('relaunch', [], 2),
+  step('wait', [fc.constantFrom(20 * SECOND, 8 * DAY)]),
+  step('setClockBack', [
+    fc.constantFrom(30 * SECOND, HOUR, 2 * DAY),
+    fc.boolean(),
+  ]),
+  step('failStatement', [fc.integer({ min: 1, max: 6 })], 2),
+  step('permission', [fc.constantFrom('granted', 'granted', 'denied')]),
+  step('answer', [position, fc.constantFrom('accept', 'later', 'open')], 2),
+];
+
+export const randomUse = (steps) =>
+  fc.array(fc.oneof(...steps), { minLength: 15, maxLength: 50 });
+
+export async function perform(device, [name, ...args]) {
+  const pick = (list) => list[args[0] % list.length];
+
+  if (['wait', 'relaunch', 'failStatement'].includes(name)) {
+    await device[name](...args);
+  } else if (name === 'setClockBack') {
+    jest.setSystemTime(Date.now() - args[0]);
+    if (args[1]) await device.relaunch();
+    else device.runtime.actions.watchClock();
+  } else if (name === 'permission') {
+    device.reminders.permission = args[0];
+    globalThis.setAppState('active');
+  } else if (name === 'answer') {
+    const notice = pick(device.reminders.sent);
+    if (notice) await device.reminders.answer(notice.id, args[1]);
+  } else if (typeof args[0] === 'number') {
+    await device.act(name, pick(device.rows('tasks'))?.id, ...args.slice(1));
+  } else {
+    await device.act(name, ...args);
+  }
+  await settle();
+}

@@ -1,0 +1,12 @@
+module.exports = {
+  preset: 'jest-expo/ios',
+  testEnvironment: './__tests__/support/environment.js',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  // Jest 29 misreads chrono-node's export patterns.
+  moduleNameMapper: { '^chrono-node/en$': require.resolve('chrono-node/en') },
+  roots: ['__tests__', 'src', 'modules'],
+  testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['./__tests__/support/setup.ts'],
+  testTimeout: 60_000,
+};
