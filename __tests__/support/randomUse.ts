@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DAY, HOUR, MINUTE, SECOND } from '../../src/domain/durations';
 import { settle } from './device';

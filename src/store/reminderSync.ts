@@ -13,8 +13,8 @@ export interface ReminderReport {
 export function createReminderSync(
   store: AppStore,
   reminders: Reminders,
-): (isAllowed: boolean) => Promise<ReminderReport> {
-  // Empty at launch, so everything is armed again: a force-stop wipes Android's alarms but not its list of them.
+): (isAllowed: boolean, isArriving: boolean) => Promise<ReminderReport> {
+  /** The content that each reminder was scheduled with. */
   const armed = new Map<string, string>();
 
   function schedule({
@@ -28,7 +28,9 @@ export function createReminderSync(
       : reminders.scheduleDue(task.title, fireAt, id);
   }
 
-  return async (isAllowed) => {
+  return async (isAllowed, isArriving) => {
+    // Everything is armed again: a force-stop wipes Android's alarms but not its list of them.
+    if (isArriving) armed.clear();
     const heldIds = new Set(await reminders.heldIds());
     const { workspace, promptedId } = store.getState();
     const { ahead, passed } = planReminders(workspace, promptedId, Date.now());

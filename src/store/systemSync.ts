@@ -7,7 +7,7 @@ import { createActivitySync } from './activitySync';
 import { createReminderSync } from './reminderSync';
 import type { AppStore } from './state';
 
-/** `arrival` is a launch or a return to the foreground. */
+/** `arrival` is a launch, a return to the foreground or a clock set back: the system's side is then unknown. */
 export type SyncCause = 'action' | 'arrival' | 'upkeep';
 
 export interface SystemSync {
@@ -28,10 +28,11 @@ export function createSystemSync(
   let cancelTopUp = () => {};
   let isStopped = false;
 
-  async function alignReminders(mayAsk: boolean): Promise<void> {
+  async function alignReminders(causes: Set<SyncCause>): Promise<void> {
     const permission = await reminders.permissionStatus();
     const { heldIds, ahead, hadError } = await syncReminders(
       permission === 'granted',
+      causes.has('arrival'),
     );
     const wasRefused =
       permission === 'denied' ||
@@ -43,7 +44,11 @@ export function createSystemSync(
     if (ahead.length === 0 || isStopped) return;
     const soonest = Math.min(...ahead.map(({ fireAt }) => fireAt));
     cancelTopUp = wakeAt(soonest + SECOND, () => run('upkeep'));
-    if (mayAsk && permission === 'undetermined' && asking === 'not yet')
+    if (
+      causes.has('action') &&
+      permission === 'undetermined' &&
+      asking === 'not yet'
+    )
       void askPermission();
   }
 
@@ -57,7 +62,7 @@ export function createSystemSync(
     if (isStopped || store.getState().phase.name !== 'ready') return;
     await Promise.all([
       syncActivity(causes.has('arrival')),
-      alignReminders(causes.has('action')).catch(() =>
+      alignReminders(causes).catch(() =>
         store.setState({ remindersBlocked: true }),
       ),
     ]);

@@ -6,6 +6,7 @@ import { Refusal, type Change, type Rule } from '../domain/rule';
 import { applyChange, type Workspace } from '../domain/workspace';
 import { createClockWatch } from './clockWatch';
 import { problem, type AppState, type AppStore } from './state';
+import type { SyncCause } from './systemSync';
 
 /** Screen state that must change in the same paint as the data. */
 type Alongside = (change: Change, before: Workspace) => Partial<AppState>;
@@ -23,7 +24,7 @@ interface Dependencies {
   store: AppStore;
   queue: Queue;
   newId: () => string;
-  onCommitted: (cause: 'action' | 'upkeep') => void;
+  onCommitted: (cause: SyncCause) => void;
 }
 
 /** The one road for writes: queue, rule, one transaction, then the store. */
@@ -53,7 +54,7 @@ export function createWriter({
 
   function enqueue(
     rule: Rule,
-    cause: 'action' | 'upkeep',
+    cause: SyncCause,
     alongside?: Alongside,
   ): Promise<void> {
     return queue(async (sql) => {
@@ -61,7 +62,7 @@ export function createWriter({
       const hasMoved = await apply(sql, followClock(setBackMs));
       clock.settle(setBackMs);
       // Even with nothing to move, a due time may now be ahead again.
-      if (hasMoved || setBackMs > 0) onCommitted('upkeep');
+      if (hasMoved || setBackMs > 0) onCommitted('arrival');
       if (await apply(sql, rule, alongside)) onCommitted(cause);
     });
   }
