@@ -75,6 +75,7 @@ export function BacklogList(): ReactNode {
       {isReady && !end && (
         <Text
           tone="textSecondary"
+          testID="empty-backlog"
           style={[layout.column, layout.centredText, styles.empty]}
         >
           Nothing queued. Add something for later.

@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { layout } from '../../theme/layout';
 import { size, space } from '../../theme/metrics';
 import { Icon } from '../../ui/Icon';
+import { ignoreReleasingPress } from '../../ui/Touchable';
 
 const STARTS_AT = 16;
 const ACTS_AT = 96;
@@ -28,6 +29,7 @@ export function SwipeActions({
     .failOffsetY([-STARTS_AT, STARTS_AT])
     .onUpdate(({ translationX }) => setShift(translationX))
     .onEnd(({ translationX }, wasReleased) => {
+      ignoreReleasingPress();
       if (wasReleased && Math.abs(translationX) >= ACTS_AT)
         (translationX > 0 ? onSwipeRight : onSwipeLeft)();
     })
@@ -52,13 +54,12 @@ export function SwipeActions({
             />
           </View>
         )}
-        {/* A moving row takes no press, or letting go would also open it. */}
+
         <View
           style={[
             layout.fill,
             shift !== 0 && {
               transform: [{ translateX: shift }],
-              pointerEvents: 'none',
             },
           ]}
         >
