@@ -1,0 +1,94 @@
+import { test as base, expect } from '@playwright/test';
+
+export { expect };
+
+export const FOCUS_FIELD = 'What are you working on?';
+export const BACKLOG_FIELD = 'Add something for later';
+
+/** Headless Chromium has no notification centre, so notifications land in a list. */
+function recordNotifications(permission) {
+  window.notifications = [];
+  window.Notification = class {
+    static permission = permission;
+    static requestPermission = async () =>
+      (window.Notification.permission = 'denied');
+    constructor(title, { body }) {
+      Object.assign(this, { title, body, isOpen: true });
+      window.notifications.push(this);
+    }
+    close() {
+      this.isOpen = false;
+    }
+  };
+}
+
+/** The app as a user sees it. */
+export function drive(page) {
+  const button = (name) => page.getByRole('button', { name, exact: true });
+  const field = (name) => page.getByRole('textbox', { name, exact: true });
+  const heading = (name) => page.getByRole('heading', { name, exact: true });
+  const isOn = (title) => expect(heading(title)).toBeVisible();
+
+  async function enter(name, text) {
+    await field(name).fill(text);
+    await field(name).press('Enter');
+  }
+
+  return {
+    button,
+    field,
+    heading,
+    isOn,
+    timer: page.getByRole('timer'),
+    tab: (name) => page.getByRole('tab', { name }).click(),
+    press: (name) => button(name).click(),
+    add: (text) => enter(BACKLOG_FIELD, text),
+    async start(title) {
+      await enter(FOCUS_FIELD, title);
+      await isOn(title);
+    },
+    async switchTo(title, note) {
+      await button('Switch').click();
+      if (note) await field('Where did you leave off? (optional)').fill(note);
+      await enter('What came up?', title);
+      await isOn(title);
+    },
+    notifications: () =>
+      page.evaluate(() =>
+        window.notifications.map(({ title, body, isOpen }) => ({
+          title,
+          body,
+          isOpen,
+        })),
+      ),
+  };
+}
+
+/** Every test also checks that the page threw nothing and asked no other origin for anything. */
+export const test = base.extend({
+  permission: ['granted', { option: true }],
+
+  async app({ page, context, baseURL, permission }, run) {
+    const surprises = [];
+    page.on('pageerror', (error) => surprises.push(error.message));
+    context.on(
+      'request',
+      (request) =>
+        request.url().includes(baseURL) || surprises.push(request.url()),
+    );
+    await context.addInitScript(recordNotifications, permission);
+    await page.clock.install({ time: new Date('2027-01-06T14:00:00Z') });
+    await page.goto('/');
+
+    // Pausing jumps as sleep does. The clock then runs on, since the app needs its timers.
+    async function pass(minutes) {
+      await page.clock.pauseAt(
+        (await page.evaluate(() => Date.now())) + minutes * 60_000,
+      );
+      await page.clock.resume();
+    }
+
+    await run({ ...drive(page), pass });
+    expect(surprises).toEqual([]);
+  },
+});

@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions } from './scripts/lib/chromium.mjs';
+
+// Not the app's own port, so that tests can run while it is in use.
+const PORT = 4861;
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  timeout: 60_000,
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${PORT}`,
+    launchOptions,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+  },
+  webServer: {
+    command: `node scripts/serve.mjs ${PORT}`,
+    url: `http://127.0.0.1:${PORT}`,
+  },
+});
