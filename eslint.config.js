@@ -12,7 +12,7 @@ module.exports = defineConfig([
   expo,
   { rules: { 'no-console': 'error' } },
   {
-    files: ['src/**/*.{ts,tsx}', 'modules/**/*.{ts,tsx}'],
+    files: ['src/**/*.{ts,tsx}', '{modules,desktop}/**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',

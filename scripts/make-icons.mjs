@@ -1,10 +1,11 @@
-// Draws every icon from assets/icon.svg.
+// Draws the PNG icons from assets/icon.svg. `tauri icon` makes the Windows .ico from desktop/icons/icon.png.
 import { readFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 
 import { launchOptions } from './lib/chromium.mjs';
 
 const BARE = '#ground { display: none } #mark { transform-origin: center }';
+const ROUNDED = '#ground { rx: 224px }';
 const ICONS = [
   ['assets/icon.png', 1024, ''],
   ['assets/mark.png', 1024, `${BARE} #mark { scale: 0.72 }`],
@@ -12,6 +13,13 @@ const ICONS = [
     'assets/notification-icon.png',
     96,
     `${BARE} #mark { scale: 1.3 } #mark * { stroke: white }`,
+  ],
+  ['desktop/icons/icon.png', 512, ROUNDED],
+  ['desktop/icons/128x128.png', 128, ROUNDED],
+  [
+    'desktop/icons/tray.png',
+    44,
+    `${BARE} #mark { scale: 1.3 } #mark * { stroke: #8B5CF6 }`,
   ],
 ];
 

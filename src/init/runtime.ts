@@ -37,6 +37,8 @@ export interface Runtime {
   drafts: DraftStore;
   actions: Actions;
   services: Services;
+  /** Settles when everything queued has been written, or has failed. */
+  finishWrites(): Promise<void>;
   stop(): void;
 }
 
@@ -45,11 +47,13 @@ export function startRuntime(services: Services): Runtime {
   const store = createAppStore();
   const drafts = createDraftStore(services.draftStorage);
 
+  const finishWrites = () => queue(async () => {}).catch(() => {});
+
   async function open(): Promise<Sql> {
     const sql = await services.openDatabase({
       onElsewhere: (moveHere) =>
         store.setState({ phase: { name: 'elsewhere', moveHere } }),
-      finishWrites: () => queue(async () => {}),
+      finishWrites,
     });
     await migrate(sql);
     const workspace = await readWorkspace(sql);
@@ -80,6 +84,7 @@ export function startRuntime(services: Services): Runtime {
     services,
     queue,
     sync,
+    finishWrites,
     loadHistory: createHistoryLoader(store, queue),
     feel: () => void services.lightTap().catch(() => {}),
   };
@@ -135,6 +140,7 @@ export function startRuntime(services: Services): Runtime {
     drafts,
     actions,
     services,
+    finishWrites,
     stop: () => stops.forEach((stop) => stop()),
   };
 }

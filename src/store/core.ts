@@ -12,6 +12,7 @@ export interface Core extends Writer {
   services: Services;
   queue: Queue;
   sync: SystemSync;
+  finishWrites(): Promise<void>;
   loadHistory(): Promise<void>;
   /** A light haptic tap that cannot fail. */
   feel(): void;

@@ -5,7 +5,7 @@ import { SuggestionList } from '../../components/SuggestionList';
 import { TitleField } from '../../components/TitleField';
 import { WillWait } from '../../components/WillWait';
 import type { Task } from '../../domain/records';
-import { checkNote, titleKey } from '../../domain/titles';
+import { checkNote } from '../../domain/titles';
 import { useSheetTask } from '../../hooks/useSheetTask';
 import { useTaskEntry } from '../../hooks/useTaskEntry';
 import { useAppState } from '../../store/context';
@@ -40,9 +40,7 @@ function SwitchForm({
   return (
     <Sheet name="Switch" onClose={close} onCancel={cancel}>
       <TitleField {...field} label="What came up?" focusOn selectsOnFocus />
-      {titleKey(list.typed) !== titleKey(leaving.title) && (
-        <WillWait title={leaving.title} />
-      )}
+      <WillWait title={leaving.title} typed={list.typed} />
       <TitleField
         label="Where did you leave off? (optional)"
         value={note}

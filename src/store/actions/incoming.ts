@@ -12,7 +12,7 @@ export interface IncomingActions {
 }
 
 export function createIncomingActions(
-  { store, commit, queue }: Core,
+  { store, commit, finishWrites }: Core,
   actions: TimerActions & BacklogActions,
 ): IncomingActions {
   async function answerNudge(
@@ -47,7 +47,7 @@ export function createIncomingActions(
   return {
     async answerReminder(reminderId, answer) {
       // An answer can launch the app, so wait for the database.
-      await queue(async () => {}).catch(() => {});
+      await finishWrites();
       await (reminderKind(reminderId) === 'return' ? answerNudge : answerDue)(
         reminderId,
         answer,

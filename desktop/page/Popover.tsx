@@ -1,0 +1,86 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { TitleField } from '../../src/components/TitleField';
+import { WillWait } from '../../src/components/WillWait';
+import { pickUpHint } from '../../src/domain/suggestions';
+import { checkTitle } from '../../src/domain/titles';
+import { EMPTY_WORKSPACE } from '../../src/domain/workspace';
+import { hideThisWindow, on, send } from '../../src/services/desktopShell';
+import { color } from '../../src/theme/color';
+import { layout } from '../../src/theme/layout';
+import { size, space } from '../../src/theme/metrics';
+import { Button } from '../../src/ui/Button';
+import { Problem } from '../../src/ui/Problem';
+import { SectionLabel } from '../../src/ui/SectionLabel';
+
+function hideOnEscape(event: KeyboardEvent): void {
+  if (event.key !== 'Escape' || event.isComposing) return;
+  // WebKitGTK passes an unhandled key on to the window. If that has hidden, it loses the next key instead.
+  event.preventDefault();
+  void hideThisWindow();
+}
+
+/** Takes a name and hands it to the main window, which holds the data. */
+export function Popover(): ReactNode {
+  const [workspace, setWorkspace] = useState(EMPTY_WORKSPACE);
+  const [value, setValue] = useState('');
+  const [problem, setProblem] = useState<string | null>(null);
+  const { text, isValid } = checkTitle(value);
+  const { current } = workspace;
+
+  // This is the window's whole page, so it never unmounts.
+  useEffect(() => {
+    on('popover-opened', setWorkspace);
+    on('start-result', (result) => {
+      setProblem(result);
+      if (result) return;
+      setValue('');
+      void hideThisWindow();
+    });
+    window.addEventListener('keydown', hideOnEscape, true);
+  }, []);
+
+  function start(typed: string): void {
+    if (checkTitle(typed).isValid) void send('main', 'start-typed', typed);
+  }
+
+  return (
+    <ScrollView
+      style={styles.popover}
+      contentContainerStyle={[layout.stack, styles.content]}
+    >
+      <SectionLabel>{current ? 'Switch' : 'New task'}</SectionLabel>
+      <TitleField
+        label={current ? 'What came up?' : 'What are you working on?'}
+        value={value}
+        hint={isValid ? pickUpHint(workspace, text) : null}
+        onChange={setValue}
+        onSubmit={start}
+        focusOn={workspace}
+        selectsOnFocus
+      />
+      {problem ? (
+        <Problem>{problem}</Problem>
+      ) : (
+        current && <WillWait title={current.title} typed={text} />
+      )}
+      <Button
+        label={current ? 'Park and start' : 'Start'}
+        kind="primary"
+        size="medium"
+        disabled={!isValid}
+        onPress={() => start(value)}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  popover: {
+    backgroundColor: color.groundRaised,
+    borderWidth: size.hairline,
+    borderColor: color.borderStrong,
+  },
+  content: { flexGrow: 1, justifyContent: 'center', padding: space.lg },
+});

@@ -1,0 +1,72 @@
+import { invoke } from '@tauri-apps/api/core';
+import { register } from '@tauri-apps/plugin-global-shortcut';
+
+import type { Runtime } from '../../src/init/runtime';
+import { on, send, showWindow } from '../../src/services/desktopShell';
+import { APP_ROWS, menuRows, trayTitle, type Command } from './menuRows';
+
+const SHORTCUT = 'CommandOrControl+Alt+S';
+
+/** Gives a function that sends `command` only when its arguments have changed. */
+function whenChanged(command: string): (args: Record<string, unknown>) => void {
+  let last = '';
+  return (args) => {
+    const next = JSON.stringify(args);
+    if (next !== last) void invoke(command, args);
+    last = next;
+  };
+}
+
+/** Runs the tray and the popover from the main window's store, whether or not that window shows. */
+export function startMenuBar({ store, actions, finishWrites }: Runtime): void {
+  const setTitle = whenChanged('set_tray_title');
+  const setMenu = whenChanged('set_tray_menu');
+
+  function refresh(): void {
+    const { phase, workspace } = store.getState();
+    setTitle({ title: trayTitle(workspace, Date.now()) });
+    setMenu({
+      rows: phase.name === 'ready' ? menuRows(workspace, Date.now()) : APP_ROWS,
+    });
+  }
+
+  async function openPopover(): Promise<void> {
+    await send('popover', 'popover-opened', store.getState().workspace);
+    await showWindow('popover');
+  }
+
+  const commands: Record<Command, (taskId: string) => Promise<unknown>> = {
+    popover: openPopover,
+    pickUp: actions.pickUp,
+    finish: actions.finish,
+    pause: actions.pause,
+    continue: actions.continueTimer,
+    open: () => showWindow('main'),
+    quit: () => finishWrites().then(() => invoke('quit')),
+  };
+
+  on('menu-row', async (id) => {
+    const [command, taskId = ''] = id.split(' ');
+    // A menu cannot say that a save failed, but the window can.
+    if ((await commands[command as Command]?.(taskId)) === false)
+      await showWindow('main');
+  });
+  on('start-typed', async (title) => {
+    const isSaved = await actions.start(title);
+    await send(
+      'popover',
+      'start-result',
+      isSaved ? null : (store.getState().message?.text ?? null),
+    );
+  });
+  on('heartbeat', () => {
+    actions.watchClock();
+    refresh();
+  });
+  store.subscribe(refresh);
+
+  // Another program may have the shortcut. The menu still opens the popover.
+  register(SHORTCUT, ({ state }) => state === 'Pressed' && openPopover()).catch(
+    () => {},
+  );
+}

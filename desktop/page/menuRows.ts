@@ -1,0 +1,60 @@
+import { formatClock } from '../../src/domain/durations';
+import type { Instant } from '../../src/domain/records';
+import { nudgedTask } from '../../src/domain/reminders';
+import { elapsedMs } from '../../src/domain/timing';
+import type { Workspace } from '../../src/domain/workspace';
+
+const MOST_PARKED_ROWS = 5;
+const LONGEST_TITLE = 48;
+
+export type Command =
+  'popover' | 'pickUp' | 'finish' | 'pause' | 'continue' | 'open' | 'quit';
+
+/** Null is a separator, and a row with no id only informs. */
+export type Row = { id?: string; text: string } | null;
+
+const row = (text: string, command: Command, taskId = ''): Row => ({
+  id: `${command} ${taskId}`,
+  text,
+});
+
+function shorten(title: string): string {
+  const characters = [...title];
+  return characters.length > LONGEST_TITLE
+    ? `${characters.slice(0, LONGEST_TITLE).join('')}…`
+    : title;
+}
+
+export const APP_ROWS = [row('Open app', 'open'), row('Quit', 'quit')];
+
+export function menuRows(workspace: Workspace, now: Instant): Row[] {
+  const { current, parked } = workspace;
+  const nudged = nudgedTask(workspace, now);
+  const groups = [
+    nudged
+      ? [row(`Go back to “${shorten(nudged.title)}”`, 'pickUp', nudged.id)]
+      : [],
+    [row(current ? 'Switch…' : 'New task…', 'popover')],
+    current
+      ? [
+          { text: shorten(current.title) },
+          row('Done', 'finish', current.id),
+          current.status === 'paused'
+            ? row('Continue', 'continue')
+            : row('Pause', 'pause'),
+        ]
+      : [],
+    parked
+      .slice(0, MOST_PARKED_ROWS)
+      .map(({ id, title }) => row(`Resume “${shorten(title)}”`, 'pickUp', id)),
+    APP_ROWS,
+  ];
+  return groups
+    .flatMap((group) => (group.length > 0 ? [null, ...group] : []))
+    .slice(1);
+}
+
+export function trayTitle(workspace: Workspace, now: Instant): string {
+  if (!workspace.current) return '';
+  return workspace.session ? formatClock(elapsedMs(workspace, now)) : 'Paused';
+}

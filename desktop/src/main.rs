@@ -1,0 +1,60 @@
+//! Glue only. The rules, schema and screens are the app's own TypeScript.
+#![cfg_attr(not(debug_assertions), windows_subsystem = "windows")]
+
+mod database;
+mod notices;
+mod tray;
+mod windows;
+
+use std::thread;
+use std::time::{Duration, SystemTime, UNIX_EPOCH};
+use tauri::{AppHandle, Emitter};
+
+/// A hidden web view's own timers are slowed or stopped, but it still hears events.
+fn beat(app: AppHandle) {
+    loop {
+        let now = SystemTime::now()
+            .duration_since(UNIX_EPOCH)
+            .unwrap_or_default();
+        thread::sleep(Duration::from_secs(1) - Duration::from_nanos(now.subsec_nanos().into()));
+        let _ = app.emit_to(windows::MAIN, "heartbeat", ());
+    }
+}
+
+#[tauri::command]
+fn quit(app: AppHandle) {
+    app.exit(0);
+}
+
+fn main() {
+    tauri::Builder::default()
+        .plugin(tauri_plugin_single_instance::init(|app, _, _| {
+            let _ = windows::show_window(app.clone(), windows::MAIN);
+        }))
+        .plugin(tauri_plugin_dialog::init())
+        .plugin(tauri_plugin_fs::init())
+        .plugin(tauri_plugin_global_shortcut::Builder::new().build())
+        .manage(database::Database::default())
+        .manage(notices::Shown::default())
+        .setup(|app| {
+            tray::create(app.handle())?;
+            let handle = app.handle().clone();
+            thread::spawn(move || beat(handle));
+            Ok(())
+        })
+        .on_window_event(windows::on_event)
+        .invoke_handler(tauri::generate_handler![
+            database::sql_open,
+            database::sql_exec,
+            database::sql_query,
+            tray::set_tray_title,
+            tray::set_tray_menu,
+            notices::show_notice,
+            notices::close_notice,
+            windows::show_window,
+            windows::hide_window,
+            quit,
+        ])
+        .run(tauri::generate_context!())
+        .expect("the app could not start");
+}

@@ -1,0 +1,24 @@
+import { invoke } from '@tauri-apps/api/core';
+
+import { desktopFiles } from './files/desktop';
+import { pageBasics } from './pageBasics';
+import { createDesktopReminders } from './reminders/desktop';
+import type { Services } from './types';
+
+export function createServices(): Services {
+  return {
+    ...pageBasics,
+    async openDatabase() {
+      await invoke('sql_open');
+      return {
+        exec: (statements) => invoke('sql_exec', { statements }),
+        query: (statement, params = []) =>
+          invoke('sql_query', { statement, params }),
+      };
+    },
+    reminders: createDesktopReminders(),
+    // The menu bar always shows the time.
+    liveActivity: null,
+    files: desktopFiles,
+  };
+}

@@ -1,0 +1,45 @@
+import { invoke } from '@tauri-apps/api/core';
+
+import { on, showWindow } from '../desktopShell';
+import { ringPassedAlarms } from '../wallClock';
+import { createInProcessReminders } from './inProcess';
+import { bodyWithNote, REMINDER_WORDS } from './notice';
+import type { Answer, Reminders } from './types';
+
+export function createDesktopReminders(): Reminders {
+  const awaitingAnswer = new Map<string, (answer: Answer) => void>();
+
+  on('heartbeat', ringPassedAlarms);
+  on('notice-answer', ([id, answer]) => {
+    awaitingAnswer.get(id)?.(answer);
+    if (answer === 'open') void showWindow('main');
+  });
+
+  const reminders = createInProcessReminders(
+    async (notice, answer) => {
+      const { id, title, kind } = notice;
+      const { accept, later } = REMINDER_WORDS[kind];
+      awaitingAnswer.set(id, answer);
+      await invoke('show_notice', {
+        notice: {
+          id,
+          title,
+          body: bodyWithNote(notice),
+          buttons: Object.entries({ accept, later }),
+        },
+      });
+      return () => {
+        awaitingAnswer.delete(id);
+        void invoke('close_notice', { id });
+      };
+    },
+    // Desktop systems ask, or silence an app, without telling it.
+    async () => 'granted',
+  );
+
+  return {
+    ...reminders,
+    requestPermission: async () => {},
+    limitation: 'Reminders come only while the app is running.',
+  };
+}
