@@ -1,0 +1,100 @@
+// Kills Chromium during a burst of switches, 50 times, and checks that all it had shown was stored.
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import sqlite from 'node-sqlite3-wasm';
+
+import { createProfile } from '../bench/profile.mjs';
+import { drive } from '../e2e/app.mjs';
+import { serve } from './lib/server.mjs';
+import { assertSound } from './lib/soundness.mjs';
+
+const KILLS = 50;
+
+/** In the page: goes back and forth as fast as each switch is drawn, and reports each one. */
+function burst() {
+  let last;
+  const step = () => {
+    const resume = document.querySelector('[aria-label^="Resume"]');
+    if (!resume || resume.ariaLabel === last) return;
+    if (last) console.debug('switched');
+    last = resume.ariaLabel;
+    resume.click();
+  };
+  new MutationObserver(step).observe(document, {
+    subtree: true,
+    childList: true,
+  });
+  step();
+}
+
+/** In the page: the database file, without the header that expo-sqlite's storage puts before it. */
+async function databaseBytes() {
+  for await (const folder of (
+    await navigator.storage.getDirectory()
+  ).values()) {
+    for await (const handle of folder.values()) {
+      const body = (await handle.getFile()).slice(4096);
+      if ((await body.slice(0, 6).text()) === 'SQLite')
+        return new Uint8Array(await body.arrayBuffer());
+    }
+  }
+}
+
+const { server, url } = await serve(0);
+const profile = createProfile();
+const copy = join(profile.folder, 'copy.db');
+let stored = 0;
+let shown = 0;
+
+for (let round = 0; round <= KILLS; round++) {
+  const { context, page } = await profile.open();
+  await page.goto(url);
+  if (round === 0) {
+    await drive(page).start('First');
+    await drive(page).switchTo('Second');
+    await drive(page).press('Resume First');
+    await drive(page).isOn('First');
+  }
+  await page.getByRole('timer').waitFor();
+
+  writeFileSync(copy, await page.evaluate(databaseBytes));
+  const database = new sqlite.Database(copy);
+  assertSound((statement) => database.all(statement));
+  const { switches, tasks } = database.get(
+    'SELECT count(*) AS switches, (SELECT count(*) FROM tasks) AS tasks FROM switches',
+  );
+  database.close();
+  assert.equal(tasks, 2);
+  assert.ok(
+    switches >= stored + shown,
+    `${stored + shown} switches were shown, but ${switches} stored`,
+  );
+  [stored, shown] = [switches, 0];
+
+  if (round === KILLS) {
+    await context.close();
+    break;
+  }
+  const browser = await context.browser().newBrowserCDPSession();
+  const { processInfo } = await browser.send('SystemInfo.getProcessInfo');
+  page.on('console', () => shown++);
+  await page.evaluate(burst);
+  await page.waitForTimeout(200 + Math.random() * 500);
+  const closed = once(context, 'close');
+  // The process that writes goes first, so that it has no time to finish.
+  const isWriter = ({ type }) => Number(type === 'renderer');
+  for (const { id } of processInfo.sort((a, b) => isWriter(b) - isWriter(a))) {
+    try {
+      process.kill(id, 'SIGKILL');
+    } catch {
+      // It had already gone.
+    }
+  }
+  await closed;
+}
+
+console.log(`${KILLS} kills, ${stored} switches, nothing lost.`);
+profile.remove();
+server.close();
