@@ -131,8 +131,21 @@ test('the core job needs no pointer, and shortcuts never fire in a field', async
   await app.isOn('Draft report');
   await keyboard.press('d');
   await expect(app.button('Resume dp bs')).toBeFocused();
-  await keyboard.press('z');
+  await keyboard.press('Control+z');
   await app.isOn('Draft report');
+});
+
+test('typing over the offer names a new task, and fires no shortcut', async ({
+  app,
+  page,
+}) => {
+  await app.start('Report');
+  await app.switchTo('Mail');
+  await app.press('Done');
+  await expect(app.button('Resume Report')).toBeFocused();
+  await page.keyboard.type('buy dog food\n');
+  await app.isOn('buy dog food');
+  await expect(app.button('Resume Report')).toBeVisible();
 });
 
 test('a double click acts once', async ({ app }) => {

@@ -78,6 +78,10 @@ const PHRASES = lines(`
   Find out where the meter is at 5pm | Find out where the meter is @ 01-06 17:00
   買い物 tomorrow | 買い物 @ 01-07 09:00
   Call May at 5 | Call May @ 01-06 17:00
+  Wake up tomorrow at 6 | Wake up @ 01-07 06:00
+  Dinner tomorrow at 8 | Dinner @ 01-07 20:00
+  Call bank tomorrow 3pm please | Call bank @ 01-07 15:00
+  Stretch in an hour or so | Stretch @ 01-06 15:00
 `).map((line) => line.split(' | '));
 
 const TITLES = lines(`

@@ -70,6 +70,12 @@ test('a relative time counts from the moment of saving', async () => {
   expect(device.task('Stretch').dueAt).toBe(Date.now() + 15 * MINUTE);
 });
 
+test('of a chip and a typed time, the later choice wins', async () => {
+  await press('In 1 hour');
+  await addForLater('Oven in 5 min');
+  expect(device.task('Oven').dueAt).toBe(Date.now() + 5 * MINUTE);
+});
+
 test('quick chips offer only future times', async () => {
   expect(button('This evening')).toBeOnTheScreen();
   await pass(device, 4 * HOUR);

@@ -50,6 +50,7 @@ test('Cancel and the scrim change nothing', async () => {
   const before = device.dump();
   await press('Switch');
   await type('What came up?', 'Call');
+  await type('Where did you leave off? (optional)', 'Page two');
   await andSettle(() =>
     fireEvent.press(
       screen.getByTestId('scrim', { includeHiddenElements: true }),
@@ -57,6 +58,7 @@ test('Cancel and the scrim change nothing', async () => {
   );
   await press('Switch');
   expect(screen.getByLabelText('What came up?')).toHaveDisplayValue('Call');
+  expect(screen.getByDisplayValue('Page two')).toBeOnTheScreen();
   await press('Cancel');
   expect(heading('Draft report')).toBeOnTheScreen();
   expect(device.dump()).toEqual(before);
@@ -107,6 +109,11 @@ test('undoing Done after moving on parks the task', async () => {
 test('Task edit renames, finishes and deletes', async () => {
   await press('Edit Draft report');
   await type('Title', 'Final report');
+  await andSettle(() =>
+    fireEvent.press(
+      screen.getByTestId('scrim', { includeHiddenElements: true }),
+    ),
+  );
   await press('Save');
   await switchTo('Call');
   await press('Edit Final report');

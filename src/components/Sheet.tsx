@@ -24,6 +24,8 @@ interface Props {
   /** Escape or the scrim, which can be accidents. */
   onClose: () => void;
   onCancel?: () => void;
+  /** Closing would lose something, so a stray tap on the scrim does not. */
+  hasUnsaved?: boolean;
   children: ReactNode;
 }
 
@@ -37,6 +39,7 @@ export function Sheet({
   name,
   onClose,
   onCancel = onClose,
+  hasUnsaved,
   children,
 }: Props): ReactNode {
   const isWide = useIsWide();
@@ -52,7 +55,7 @@ export function Sheet({
           aria-hidden
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={() => hasUnsaved || onClose()}
           style={layout.fill}
         />
       </Appear>

@@ -110,7 +110,9 @@ const SHAPES = [
   `${day(false)} (?:in the )?${PART}`,
   day(true),
   time(true),
-].map((shape) => new RegExp(` ${shape}[.!?]*$`, 'i'));
+].map(
+  (shape) => new RegExp(` ${shape}(?:,? (?:please|pls|or so))?[.!?]*$`, 'i'),
+);
 
 const endsWith = (...words: string[]) =>
   new RegExp(`(?:^| )${any(...words)},?$`, 'i');

@@ -4,6 +4,7 @@ import { atTimeOfDay, calendarDaysBetween, dayStart } from './calendar';
 import {
   matchPhrase,
   PLAIN_SPELLINGS,
+  type PhraseMatch,
   type PhraseParts,
 } from './duePhraseGrammar';
 import { isAhead, PART_OF_DAY_HOURS, type DueChoice } from './dueTimes';
@@ -78,7 +79,10 @@ function readDays(
 type TimeOfDay = [hours: number, minutes: number];
 
 /** The times of day that the phrase may mean, earliest first. Hours past 23 are in the night that follows. */
-function readTimes({ time, part: namedPart, near }: PhraseParts): TimeOfDay[] {
+function readTimes(
+  { time, part: namedPart, near }: PhraseParts,
+  title: string,
+): TimeOfDay[] {
   const part = (
     near?.toLowerCase() === 'tonight' ? 'night' : namedPart?.toLowerCase()
   ) as keyof typeof PART_OF_DAY_HOURS | undefined;
@@ -102,16 +106,18 @@ function readTimes({ time, part: namedPart, near }: PhraseParts): TimeOfDay[] {
     [(hours % 12) + 12, minutes],
   ];
   if (part) return [part === 'morning' ? am : pm];
+  if (/\b(wake|get up|breakfast)\b/i.test(title) && hours < 12) return [am];
+  if (/\b(dinner|supper|drinks)\b/i.test(title)) return [pm];
   // Nobody means 5 in the morning by "at 5".
   return hours <= 6 ? [pm] : [am, pm];
 }
 
-function readChoices(parts: PhraseParts, now: Instant): DueChoice[] {
+function readChoices({ parts, title }: PhraseMatch, now: Instant): DueChoice[] {
   if (parts.duration) {
     const due = readDuration(parts.duration);
     return due ? [due] : [];
   }
-  const times = readTimes(parts);
+  const times = readTimes(parts, title);
   return readDays(parts, now).flatMap((day) =>
     times.map((time) => ({ at: atTimeOfDay(day, ...time) })),
   );
@@ -123,8 +129,6 @@ export function readDuePhrase(typed: string, now: Instant): DuePhrase | null {
   const match =
     text.length <= 2 * TITLE_LIMIT + LONGEST_PHRASE && matchPhrase(text);
   if (!match) return null;
-  const due = readChoices(match.parts, now).find((choice) =>
-    isAhead(choice, now),
-  );
+  const due = readChoices(match, now).find((choice) => isAhead(choice, now));
   return due ? { title: match.title, phrase: match.phrase, due } : null;
 }

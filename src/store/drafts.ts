@@ -11,6 +11,8 @@ import type { DueChoice } from '../domain/dueTimes';
 export interface Drafts {
   /** Shared by Focus and the Switch sheet. */
   task: string;
+  /** For one spell of one task, so it cannot turn up on another. */
+  note: { about: string; text: string } | null;
   backlog: string;
   backlogDue: DueChoice | null;
   /** A due phrase that the user wants kept as words. */
@@ -32,6 +34,7 @@ export const EMPTY_BACKLOG_DRAFT = {
 export const NO_DRAFTS: Drafts = {
   ...EMPTY_BACKLOG_DRAFT,
   task: '',
+  note: null,
   hadCurrentTask: false,
 };
 

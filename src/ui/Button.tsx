@@ -34,7 +34,7 @@ interface Props extends TouchableProps {
   size?: keyof typeof TEXT;
   icon?: IconName;
   iconTone?: Tone;
-  /** A capital letter that presses it from a hardware keyboard. */
+  /** The keys that press it from a hardware keyboard. */
   shortcut?: string;
 }
 
@@ -75,7 +75,7 @@ export function Button({
         </Text>
       )}
       {shortcut && (
-        <Shortcut letter={shortcut} tone={tone} onPress={props.onPress} />
+        <Shortcut keys={shortcut} tone={tone} onPress={props.onPress} />
       )}
     </Touchable>
   );

@@ -49,16 +49,24 @@ export function Field(props: FieldProps): ReactNode {
     children,
   } = props;
   const input = useRef<TextInput>(null);
+  const hasMounted = useRef(false);
   const [isFocused, setFocused] = useState(false);
 
   useEffect(() => {
     if (!focusOn) return;
+    // Moving the caret would end a composition.
+    if (input.current?.isFocused() && hasMounted.current && !selectsOnFocus)
+      return;
     input.current?.focus();
     // A page puts the caret before text that is already there. Phones put it after.
     const element = input.current as Partial<HTMLTextAreaElement> | null;
     const end = element?.value?.length ?? 0;
     element?.setSelectionRange?.(selectsOnFocus ? 0 : end, end);
   }, [focusOn, selectsOnFocus]);
+
+  useEffect(() => {
+    hasMounted.current = true;
+  }, []);
 
   function submit(latest = value): void {
     // Autocorrect and dictation can make their last change along with the return key.

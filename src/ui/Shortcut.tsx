@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import type { Tone } from '../theme/color';
 
 export interface ShortcutProps {
-  letter: string;
+  /** A capital letter, after "Control+" if it is a chord. */
+  keys: string;
   tone: Tone;
   onPress: () => void;
 }

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsWide } from '../hooks/useIsWide';
+import { useKeyDown } from '../hooks/useKeyDown';
 import { color } from '../theme/color';
 import { radius, size, space } from '../theme/metrics';
 import type { ShortcutProps } from './Shortcut';
@@ -12,24 +13,24 @@ function letterOf({ key, code }: KeyboardEvent): string {
   return /^[ -~]/.test(key) ? key.toUpperCase() : code.replace('Key', '');
 }
 
+function isPressed(event: KeyboardEvent, keys: string): boolean {
+  const field = document.querySelector<HTMLInputElement>(
+    'input:focus, textarea:focus',
+  );
+  const hasControl = event.ctrlKey || event.metaKey;
+  // A chord types nothing, so it also works in a field that has no text of its own to act on.
+  if (event.altKey || (field && (!hasControl || field.value))) return false;
+  return keys === `${hasControl ? 'Control+' : ''}${letterOf(event)}`;
+}
+
 /** Binds a key for as long as its button is on screen, and shows it on wide windows. */
-export function Shortcut({ letter, tone, onPress }: ShortcutProps): ReactNode {
-  const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
-    const isBusy = document.querySelector(
-      'dialog[open], input:focus, textarea:focus',
-    );
-    const isChord = event.ctrlKey || event.metaKey || event.altKey;
-    if (isBusy || isChord || event.repeat || letterOf(event) !== letter) return;
+export function Shortcut({ keys, tone, onPress }: ShortcutProps): ReactNode {
+  useKeyDown((event) => {
+    if (!isPressed(event, keys)) return;
     // Or the letter would be typed into the field that this opens.
     event.preventDefault();
     onPress();
   });
-
-  useEffect(() => {
-    const listener = (event: KeyboardEvent) => onKeyDown(event);
-    window.addEventListener('keydown', listener);
-    return () => window.removeEventListener('keydown', listener);
-  }, []);
 
   if (!useIsWide()) return null;
   return (
@@ -39,7 +40,10 @@ export function Shortcut({ letter, tone, onPress }: ShortcutProps): ReactNode {
       aria-hidden
       style={[styles.key, tone === 'onAccent' && styles.onAccent]}
     >
-      {letter}
+      {keys.replace(
+        'Control+',
+        navigator.userAgent.includes('Mac') ? '⌘' : 'Ctrl ',
+      )}
     </Text>
   );
 }

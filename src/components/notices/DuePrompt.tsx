@@ -9,6 +9,9 @@ import { useActions } from '../../store/context';
 import { Button } from '../../ui/Button';
 import { Prompt } from './Prompt';
 
+/** More than anyone wants to answer one by one. */
+const MANY = 3;
+
 interface Props {
   reminder: Reminder;
   /** Every task whose time has come, this one included. */
@@ -29,13 +32,15 @@ export function DuePrompt({
 
   return (
     <Prompt
-      question={REMINDER_WORDS.due.title}
+      question={
+        REMINDER_WORDS.due.title +
+        (others > 0 ? ` 1 of ${dueTaskIds.length}` : '')
+      }
       title={task.title}
-      detail={others > 0 ? `and ${others} more` : null}
     >
-      {others > 0 && (
+      {others >= MANY && (
         <Button
-          label="Clear all"
+          label="Dismiss all"
           kind="ghost"
           onPress={() => dismissDue(dueTaskIds)}
         />

@@ -12,7 +12,7 @@ export function UndoToast(): ReactNode {
     <Toast
       text={`${task.status === 'done' ? 'Finished' : 'Deleted'} “${task.title}”`}
     >
-      <Button label="Undo" kind="link" shortcut="Z" onPress={undo} />
+      <Button label="Undo" kind="link" shortcut="Control+Z" onPress={undo} />
     </Toast>
   );
 }

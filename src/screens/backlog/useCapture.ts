@@ -23,13 +23,13 @@ export interface Capture extends Reading {
   add(): void;
 }
 
-/** Words leave the title only when they are the due time on the chip. */
+/** Words leave the title only when they are the due time on the chip. The time set last wins. */
 function readDraft(
   { backlog, backlogDue, declinedPhrase }: Drafts,
   now: Instant,
 ): Reading {
   const found = readDuePhrase(backlog, now);
-  const used = !backlogDue && found?.phrase !== declinedPhrase ? found : null;
+  const used = found?.phrase !== declinedPhrase ? found : null;
   return {
     check: checkTitle(used?.title ?? backlog),
     due: used?.due ?? backlogDue,

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
+import type { Task } from '../../domain/records';
 import { useNudgedTask } from '../../hooks/useNudgedTask';
 import { useAppState, useDraft } from '../../store/context';
 import { layout } from '../../theme/layout';
@@ -13,7 +14,6 @@ import { ParkedRow } from './ParkedRow';
 import { RemindersBanner } from './RemindersBanner';
 import { ResumeOffer } from './ResumeOffer';
 import { StartForm } from './StartForm';
-import { useTrayScroll } from './useTrayScroll';
 
 export function FocusScreen(): ReactNode {
   const isReady = useAppState(({ phase }) => phase.name === 'ready');
@@ -29,7 +29,12 @@ export function FocusScreen(): ReactNode {
   const tray = offered ? parked.filter((task) => task !== offered) : parked;
   const hasTray = isReady && (tray.length > 0 || !offered);
 
-  const list = useTrayScroll(current?.id, tray[0] === nudged);
+  // A task resumed from far down the tray would leave its timer out of sight.
+  const list = useRef<FlatList<Task>>(null);
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [current?.id],
+  );
 
   const top = (
     <View style={layout.stack}>
@@ -61,8 +66,7 @@ export function FocusScreen(): ReactNode {
       <FlatList
         ref={list}
         data={tray}
-        // A row that has not been laid out yet is simply not scrolled to.
-        onScrollToIndexFailed={() => {}}
+
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <ParkedRow

@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Task } from '../../domain/records';
+import { useKeyDown } from '../../hooks/useKeyDown';
 import { REMINDER_WORDS } from '../../services/reminders/notice';
 import { useActions } from '../../store/context';
 import { layout } from '../../theme/layout';
@@ -23,6 +24,12 @@ export function ResumeOffer({
   const resume = useRef<View>(null);
   useEffect(() => resume.current?.focus(), []);
 
+  // Typing means a new task. Dropping the offer gives the field focus in time for this very key.
+  useKeyDown(
+    ({ key, ctrlKey, metaKey }) =>
+      /^\S$/u.test(key) && !ctrlKey && !metaKey && declineOffer(),
+  );
+
   function decline(): void {
     declineOffer();
     if (isNudged) void dismissNudge();
@@ -43,7 +50,6 @@ export function ResumeOffer({
         icon="play"
         kind="primary"
         size="large"
-        shortcut="B"
         onPress={() => pickUp(task.id)}
       />
       <Button

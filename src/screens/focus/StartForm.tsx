@@ -7,7 +7,7 @@ import { nextThings } from '../../domain/suggestions';
 import { useMinute } from '../../hooks/useClock';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { useTaskEntry } from '../../hooks/useTaskEntry';
-import { useAppState } from '../../store/context';
+import { useActions, useAppState } from '../../store/context';
 import { layout } from '../../theme/layout';
 import { space } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
@@ -25,12 +25,19 @@ interface Props {
 export function StartForm({ isSecondary, isUnseen }: Props): ReactNode {
   const workspace = useAppState((state) => state.workspace);
   const history = useAppState((state) => state.history);
+  const { declineOffer } = useActions();
   const now = useMinute();
   const whenEmpty = useMemo(
     () => nextThings(workspace, history.titles, now),
     [workspace, history, now],
   );
   const { field, list, isValid, start } = useTaskEntry({ whenEmpty });
+
+  // On a phone, the offer would keep the suggestions behind the keyboard.
+  function onChange(value: string): void {
+    field.onChange(value);
+    if (isSecondary) declineOffer();
+  }
 
   const isCramped = useIsCramped();
   const spare = Math.max(0, useWindowDimensions().height - NEEDED_HEIGHT);
@@ -49,6 +56,7 @@ export function StartForm({ isSecondary, isUnseen }: Props): ReactNode {
     >
       <TitleField
         {...field}
+        onChange={onChange}
         label="What are you working on?"
         isLarge={!isSecondary && !isCramped}
         focusOn={!isSecondary}

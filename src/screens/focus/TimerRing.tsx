@@ -5,6 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { formatClock, HOUR } from '../../domain/durations';
 import { useMinute } from '../../hooks/useClock';
 import { useElapsed } from '../../hooks/useElapsed';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useAppState } from '../../store/context';
 import { color } from '../../theme/color';
 import { layout } from '../../theme/layout';
@@ -15,6 +16,8 @@ import { Text } from '../../ui/Text';
 /** The arc moves a degree at a time, so most ticks redraw only the digits. */
 const STEPS_PER_LAP = 360;
 const SHARE_OF_HEIGHT = 0.295;
+/** The ring, and so its digits, grows this much with large text. */
+const MOST_GROWTH = 1.4;
 /** Font size times characters, as a share of the ring's width. */
 const DIGITS_FIT = 1.4;
 
@@ -97,11 +100,9 @@ function Caption(): ReactNode {
 
 export function TimerRing({ isPaused }: { isPaused: boolean }): ReactNode {
   const { height } = useWindowDimensions();
+  const smallest = size.ringSmallest * Math.min(useTextScale(), MOST_GROWTH);
   const diameter = Math.round(
-    Math.min(
-      size.ringLargest,
-      Math.max(size.ringSmallest, height * SHARE_OF_HEIGHT),
-    ),
+    Math.min(size.ringLargest, Math.max(smallest, height * SHARE_OF_HEIGHT)),
   );
   return (
     <View style={[styles.ring, { width: diameter, height: diameter }]}>

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
 import { Sheet } from '../../components/Sheet';
 import { SuggestionList } from '../../components/SuggestionList';
@@ -8,7 +8,7 @@ import type { Task } from '../../domain/records';
 import { checkNote } from '../../domain/titles';
 import { useSheetTask } from '../../hooks/useSheetTask';
 import { useTaskEntry } from '../../hooks/useTaskEntry';
-import { useAppState } from '../../store/context';
+import { useAppState, useDraft } from '../../store/context';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 
@@ -23,7 +23,10 @@ function SwitchForm({
 }): ReactNode {
   const backlog = useAppState(({ workspace }) => workspace.backlog);
   const whenEmpty = useMemo(() => backlog.slice(0, MOST_PICKS), [backlog]);
-  const [note, setNote] = useState(leaving.note ?? '');
+  const [noteDraft, setNoteDraft] = useDraft('note');
+  const about = `${leaving.id} ${leaving.accumulatedMs}`;
+  const note =
+    noteDraft?.about === about ? noteDraft.text : (leaving.note ?? '');
   const { field, list, isValid, start, saveForLater } = useTaskEntry({
     whenEmpty,
     note,
@@ -34,6 +37,7 @@ function SwitchForm({
 
   function cancel(): void {
     field.onChange('');
+    setNoteDraft(null);
     close();
   }
 
@@ -45,7 +49,7 @@ function SwitchForm({
         label="Where did you leave off? (optional)"
         value={note}
         check={noteCheck}
-        onChange={setNote}
+        onChange={(text) => setNoteDraft({ about, text })}
         onSubmit={() => field.onSubmit(field.value)}
       />
       <Button

@@ -42,7 +42,11 @@ function TaskEditForm({
   }
 
   return (
-    <Sheet name="Edit task" onClose={close}>
+    <Sheet
+      name="Edit task"
+      hasUnsaved={title !== task.title || newDue !== undefined}
+      onClose={close}
+    >
       <TitleField
         label="Title"
         value={title}

@@ -32,7 +32,7 @@ export function createBacklogActions({
 
     saveForLater: (title) =>
       commit(addToBacklog(title, null), () =>
-        confirmation('Saved to your backlog.'),
+        confirmation('Saved to your backlog, with no reminder.'),
       ),
 
     edit: (taskId, edit) =>
