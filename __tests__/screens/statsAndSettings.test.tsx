@@ -109,12 +109,17 @@ test('a copy moves to another phone, with the running task paused and reminders 
 test('a file over 100 MB is refused without being read', async () => {
   const device = await openApp();
   await press('Settings');
-  device.fileToPick = { size: 101 * 1024 * 1024, read: jest.fn() };
+  device.fileToPick = {
+    size: 101 * 1024 * 1024,
+    read: jest.fn(),
+    release: jest.fn(),
+  };
   await press('Restore a copy');
   expect(
     screen.getByText(/over 100 MB.*Nothing was changed/),
   ).toBeOnTheScreen();
   expect(device.fileToPick.read).not.toHaveBeenCalled();
+  expect(device.fileToPick.release).toHaveBeenCalled();
 });
 
 test('data from a newer version is explained', async () => {

@@ -10,7 +10,7 @@ jest.mock('../../src/services/reminders/whileClosed', () =>
 );
 jest.mock('expo-notifications', () => {
   const calls =
-    `setNotificationHandler setNotificationChannelAsync setNotificationCategoryAsync getPermissionsAsync
+    `getNotificationChannelAsync setNotificationHandler setNotificationChannelAsync setNotificationCategoryAsync getPermissionsAsync
     requestPermissionsAsync scheduleNotificationAsync cancelScheduledNotificationAsync dismissNotificationAsync
     getAllScheduledNotificationsAsync getPresentedNotificationsAsync addNotificationResponseReceivedListener
     getLastNotificationResponse clearLastNotificationResponse registerTaskAsync`.split(
@@ -89,6 +89,17 @@ test.each([
   expect(await reminders.permissionStatus()).toBe(permission);
   expect(await reminders.scheduleDue('Taxes', 1, 'due.1')).toBeNull();
   expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
+test('a refusal on Android is still a refusal at the next launch', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({
+    granted: false,
+    canAskAgain: true,
+  });
+  Notifications.getNotificationChannelAsync.mockResolvedValue({
+    id: 'reminders',
+  });
+  expect(await reminders.permissionStatus()).toBe('denied');
 });
 
 test('the channel exists before permission is asked', async () => {

@@ -77,6 +77,42 @@ describe('the nudge', () => {
     },
   );
 
+  test('waits for "Still on this?" when answered the next day', async () => {
+    await startEach('A', 'B');
+    await device.wait(20 * HOUR);
+    await device.reminders.answer(device.reminders.sent[0].id, 'accept');
+    expect([device.task('B').status, device.state().destination]).toEqual([
+      'active',
+      'Focus',
+    ]);
+  });
+
+  test('does not come back with a restore once it has been replaced', async () => {
+    await startEach('A', 'B', 'C');
+    await device.act('remove', device.task('C').id);
+    await device.act('saveCopy');
+    device.offerFile(device.savedFile);
+    await device.act('restoreCopy', await device.act('chooseCopy'));
+    expect(device.pendingBodies()).toEqual([]);
+  });
+
+  test('goes back to the task parked last, after an undo or a clock set back', async () => {
+    const tray = () =>
+      device
+        .state()
+        .workspace.parked.map(({ title }) => title)
+        .join();
+    await startEach('A', 'B');
+    await device.act('finish', device.task('B').id);
+    await startEach('C');
+    await device.act('undo');
+    expect(tray()).toBe('B,A');
+    jest.setSystemTime(Date.now() - HOUR);
+    await device.relaunch();
+    await startEach('D', 'E');
+    expect(tray()).toBe('D,C,B,A');
+  });
+
   test('two quick answers act once', async () => {
     await startEach('A', 'B');
     await device.wait(MINUTE);

@@ -1,6 +1,7 @@
 import { invoke } from '@tauri-apps/api/core';
 import { register } from '@tauri-apps/plugin-global-shortcut';
 
+import { isLongSession } from '../../src/domain/timing';
 import type { Runtime } from '../../src/init/runtime';
 import { on, send, showWindow } from '../../src/services/desktopShell';
 import { APP_ROWS, menuRows, trayTitle, type Command } from './menuRows';
@@ -35,11 +36,18 @@ export function startMenuBar({ store, actions, finishWrites }: Runtime): void {
     await showWindow('popover');
   }
 
+  // These would bank a forgotten timer for good, so the window asks "Still on this?" first.
+  const unlessForgotten =
+    (command: (taskId: string) => Promise<unknown>) => (taskId: string) =>
+      isLongSession(store.getState().workspace.session, Date.now())
+        ? showWindow('main')
+        : command(taskId);
+
   const commands: Record<Command, (taskId: string) => Promise<unknown>> = {
-    popover: openPopover,
-    pickUp: actions.pickUp,
-    finish: actions.finish,
-    pause: actions.pause,
+    popover: unlessForgotten(openPopover),
+    pickUp: unlessForgotten(actions.pickUp),
+    finish: unlessForgotten(actions.finish),
+    pause: unlessForgotten(actions.pause),
     continue: actions.continueTimer,
     open: () => showWindow('main'),
     quit: () => finishWrites().then(() => invoke('quit')),
@@ -51,6 +59,10 @@ export function startMenuBar({ store, actions, finishWrites }: Runtime): void {
     if ((await commands[command as Command]?.(taskId)) === false)
       await showWindow('main');
   });
+  on(
+    'notice-answer',
+    ([, answer]) => answer === 'accept' && unlessForgotten(async () => {})(''),
+  );
   on('start-typed', async (title) => {
     const isSaved = await actions.start(title);
     await send(
@@ -66,7 +78,8 @@ export function startMenuBar({ store, actions, finishWrites }: Runtime): void {
   store.subscribe(refresh);
 
   // Another program may have the shortcut. The menu still opens the popover.
-  register(SHORTCUT, ({ state }) => state === 'Pressed' && openPopover()).catch(
-    () => {},
-  );
+  register(
+    SHORTCUT,
+    ({ state }) => state === 'Pressed' && commands.popover(''),
+  ).catch(() => {});
 }

@@ -1,13 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWide } from '../hooks/useIsWide';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { color } from '../theme/color';
 import { layout } from '../theme/layout';
 import { radius, size, space } from '../theme/metrics';
@@ -43,6 +39,7 @@ export function Sheet({
   children,
 }: Props): ReactNode {
   const isWide = useIsWide();
+  const keyboardHeight = useKeyboardHeight();
   const { top, bottom } = useSafeAreaInsets();
   // It grows but never shrinks, so the field holds still as suggestions come and go.
   const [minHeight, setMinHeight] = useState(0);
@@ -59,12 +56,11 @@ export function Sheet({
           style={layout.fill}
         />
       </Appear>
-      <KeyboardAvoidingView
-        behavior="padding"
+      <View
         style={[
           styles.stage,
           isWide && styles.centred,
-          { paddingTop: top + space.xl },
+          { paddingTop: top + space.xl, paddingBottom: keyboardHeight },
         ]}
       >
         <Appear
@@ -94,7 +90,7 @@ export function Sheet({
             <MessageToast />
           </View>
         </Appear>
-      </KeyboardAvoidingView>
+      </View>
     </ModalLayer>
   );
 }

@@ -16,6 +16,8 @@ const DELETED_TASK_IDS = "(SELECT id FROM tasks WHERE status = 'deleted')";
 export const LIVE_SESSION = `taskId NOT IN ${DELETED_TASK_IDS}`;
 export const LIVE_SWITCH = `fromTaskId NOT IN ${DELETED_TASK_IDS} AND toTaskId NOT IN ${DELETED_TASK_IDS}`;
 
+const NEWEST_SWITCH = 'rowid = (SELECT max(rowid) FROM switches)';
+
 async function readSettings(sql: Sql): Promise<Settings> {
   const [row] = await tables.settings.select(sql);
   if (!row) return DEFAULT_SETTINGS;
@@ -30,20 +32,22 @@ export async function readWorkspace(sql: Sql): Promise<Workspace> {
       "status IN ('active', 'paused', 'parked', 'backlog')",
     ),
     sessions: await tables.sessions.select(sql, 'endedAt IS NULL'),
-    switches: await tables.switches.select(
-      sql,
-      'rowid = (SELECT max(rowid) FROM switches)',
-    ),
+    switches: await tables.switches.select(sql, NEWEST_SWITCH),
     settings: await readSettings(sql),
   });
 }
 
 /** Every record, but for deleted tasks and those that refer to them. */
 export async function readRecords(sql: Sql): Promise<Records> {
+  const switches = await tables.switches.select(sql, LIVE_SWITCH);
+  const [newest] = await tables.switches.select(sql, NEWEST_SWITCH);
+  // With the newest switch left out, the one before it must not get its nudge back.
+  const last = switches.at(-1);
+  if (last && last.id !== newest?.id) last.nudgeDismissed = true;
   return {
     tasks: await tables.tasks.select(sql, "+status != 'deleted'"),
     sessions: await tables.sessions.select(sql, LIVE_SESSION),
-    switches: await tables.switches.select(sql, LIVE_SWITCH),
+    switches,
     settings: await readSettings(sql),
   };
 }

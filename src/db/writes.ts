@@ -27,10 +27,13 @@ export function saveChange(sql: Sql, change: Change): Promise<void> {
 /** Reads the new workspace before committing, so the screen and the file cannot part ways. */
 export function replaceRecords(sql: Sql, records: Change): Promise<Workspace> {
   return inTransaction(sql, async () => {
+    // Random ids touch index pages all over the file, so for this job they are kept in memory.
+    await sql.exec('PRAGMA cache_size = -131072');
     await sql.exec(
       'DELETE FROM switches; DELETE FROM sessions; DELETE FROM tasks; DELETE FROM settings',
     );
     await write(sql, records);
+    await sql.exec('PRAGMA cache_size = -2000');
     return readWorkspace(sql);
   });
 }

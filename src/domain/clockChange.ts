@@ -3,13 +3,14 @@ import type { Rule } from './rule';
 
 /**
  * Moves what is being timed along with a clock that was set back, so the timer
- * neither drops nor freezes, and the nudge stays a minute after its switch.
+ * neither drops nor freezes, the tray keeps its order, and the nudge stays a
+ * minute after its switch.
  * A change made while the app was closed has no known size (`setBackMs` is 0)
  * and shows only as an instant in the future.
  */
 export function followClock(setBackMs: number): Rule {
   return (workspace, { now }) => {
-    const { session, lastSwitch } = workspace;
+    const { session, lastSwitch, parked } = workspace;
     const moves = (instant: number) => setBackMs > 0 || instant > now;
 
     const sessions =
@@ -29,8 +30,17 @@ export function followClock(setBackMs: number): Rule {
       switches.push({ ...lastSwitch, at, nudgeDismissed: at > now });
     }
 
-    return sessions.length + switches.length > 0
-      ? { sessions, switches }
+    const trayShift = Math.max(setBackMs, (parked[0]?.parkedAt ?? now) - now);
+    const tasks =
+      trayShift > 0
+        ? parked.map((task) => ({
+            ...task,
+            parkedAt: (task.parkedAt ?? now) - trayShift,
+          }))
+        : [];
+
+    return tasks.length + sessions.length + switches.length > 0
+      ? { tasks, sessions, switches }
       : null;
   };
 }

@@ -91,10 +91,10 @@ function updateList(
     .sort(order);
 }
 
-/** The task that the last switch parked leads even if the clock was set back before it. */
+/** Within one millisecond, the task that the last switch parked leads. */
 function newestFirst(lastSwitch: Switch | null): Order {
   const leads = (task: Task) => Number(task.id === lastSwitch?.fromTaskId);
-  return (a, b) => leads(b) - leads(a) || (b.parkedAt ?? 0) - (a.parkedAt ?? 0);
+  return (a, b) => (b.parkedAt ?? 0) - (a.parkedAt ?? 0) || leads(b) - leads(a);
 }
 
 const soonestFirst: Order = (a, b) =>

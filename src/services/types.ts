@@ -22,6 +22,8 @@ export interface LiveActivity {
 export interface PickedFile {
   size: number;
   read(): Promise<ArrayBuffer>;
+  /** Removes any copy that picking made. */
+  release?(): void;
 }
 
 export interface Files {

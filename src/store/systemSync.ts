@@ -35,8 +35,9 @@ export function createSystemSync(
       causes.has('arrival'),
     );
     const wasRefused =
-      permission === 'denied' ||
-      (permission === 'undetermined' && asking === 'answered');
+      asking === 'answered'
+        ? permission !== 'granted'
+        : asking === 'not yet' && permission === 'denied';
     store.setState({ permission, remindersBlocked: hadError || wasRefused });
     await commitQuietly(recordNotificationIds(heldIds));
 

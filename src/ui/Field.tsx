@@ -106,6 +106,7 @@ export function Field(props: FieldProps): ReactNode {
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         autoFocus={Boolean(focusOn)}
+        selectTextOnFocus={selectsOnFocus}
         multiline
         submitBehavior="submit"
         enterKeyHint="go"
@@ -116,6 +117,8 @@ export function Field(props: FieldProps): ReactNode {
         style={[styles.input, isLarge && styles.largeInput]}
         {...webOnly({
           rows: 1,
+          // It selects a moment late there, over keys already typed.
+          selectTextOnFocus: false,
           onKeyPress: onPageKey,
           // A browser's spelling check can send the text to its maker.
           spellCheck: false,

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, TextInput } from 'react-native';
 
 import { Screen } from '../../components/Screen';
 import { useAppState, useRuntime } from '../../store/context';
@@ -15,11 +15,18 @@ import { ToggleRow } from './ToggleRow';
 
 export function SettingsScreen(): ReactNode {
   const hasLiveActivity = useRuntime().services.liveActivity !== null;
+  const scroll = useRef<ScrollView>(null);
   const isReady = useAppState(({ phase }) => phase.name === 'ready');
   return (
     <Screen name="Settings">
       {isReady && (
         <ScrollView
+          ref={scroll}
+          // The only field is at the end, and the keyboard has just taken its room.
+          onLayout={() =>
+            TextInput.State.currentlyFocusedInput?.() &&
+            scroll.current?.scrollToEnd()
+          }
           contentContainerStyle={[
             layout.column,
             layout.stack,

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import type { StateStorage } from 'zustand/middleware';
 
 import type { Files } from '../types';
@@ -13,7 +14,14 @@ export const phoneFiles: Files = {
 
   async pick() {
     const { result: file } = await File.pickFileAsync();
-    return file && { size: file.size, read: () => file.arrayBuffer() };
+    return (
+      file && {
+        size: file.size,
+        read: () => file.arrayBuffer(),
+        // iOS hands over a copy in the app's own storage. On Android this is the user's file.
+        release: Platform.OS === 'ios' ? () => file.delete() : undefined,
+      }
+    );
   },
 };
 

@@ -32,8 +32,10 @@ async function register(): Promise<void> {
 async function permissionStatus(): Promise<Permission> {
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (granted) return 'granted';
-  // Android reports "denied" before it has ever asked, so `status` is no guide.
-  return canAskAgain ? 'undetermined' : 'denied';
+  // Android answers the same before asking as after a refusal. Our channel exists only once we have asked or scheduled.
+  const hasBeenNeeded =
+    await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return canAskAgain && !hasBeenNeeded ? 'undetermined' : 'denied';
 }
 
 function answerOf({

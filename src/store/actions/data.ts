@@ -73,8 +73,9 @@ export function createDataActions({
     },
 
     async chooseCopy() {
+      let file;
       try {
-        const file = await services.files.pick();
+        file = await services.files.pick();
         if (!file) return null;
         checkCopySize(file.size);
         // Loaded on demand, since the schema library is large and seldom needed.
@@ -87,6 +88,8 @@ export function createDataActions({
         throw error instanceof Refusal
           ? error
           : new Refusal("That file couldn't be read. Try choosing it again.");
+      } finally {
+        file?.release?.();
       }
     },
 

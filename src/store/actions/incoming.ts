@@ -1,5 +1,6 @@
 import { followLink } from '../../domain/liveActivity';
 import { dueReminder, openNudge, reminderKind } from '../../domain/reminders';
+import { isLongSession } from '../../domain/timing';
 import type { Answer } from '../../services/reminders/types';
 import type { Core } from '../core';
 import type { BacklogActions } from './backlog';
@@ -15,6 +16,12 @@ export function createIncomingActions(
   { store, commit, finishWrites }: Core,
   actions: TimerActions & BacklogActions,
 ): IncomingActions {
+  // Switching would bank a forgotten timer for good, so "Still on this?" comes first.
+  const mustAskFirst = () =>
+    isLongSession(store.getState().workspace.session, Date.now());
+  const pickUp = async (taskId: string) =>
+    mustAskFirst() || actions.pickUp(taskId);
+
   async function answerNudge(
     reminderId: string,
     answer: Answer,
@@ -22,7 +29,7 @@ export function createIncomingActions(
     if (answer !== 'later') store.setState({ destination: 'Focus' });
     const nudge = openNudge(store.getState().workspace);
     if (nudge?.id !== reminderId) return;
-    if (answer === 'accept') await actions.pickUp(nudge.task.id);
+    if (answer === 'accept') await pickUp(nudge.task.id);
     if (answer === 'later') await actions.dismissNudge();
   }
 
@@ -40,7 +47,7 @@ export function createIncomingActions(
     if (answer === 'accept') store.setState({ destination: 'Focus' });
     if (!task) return;
     await (answer === 'accept'
-      ? actions.pickUp(task.id)
+      ? pickUp(task.id)
       : actions.dismissDue([task.id]));
   }
 
@@ -56,7 +63,8 @@ export function createIncomingActions(
 
     async openLink(link) {
       store.setState({ destination: 'Focus' });
-      await commit(followLink(link));
+      await finishWrites();
+      if (!mustAskFirst()) await commit(followLink(link));
     },
   };
 }
