@@ -2,25 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatClock } from '../domain/durations';
-import { useElapsed } from '../hooks/useElapsed';
 import { useAppState } from '../store/context';
-import { color, type Tone } from '../theme/color';
+import { color } from '../theme/color';
 import { layout } from '../theme/layout';
 import { radius, size, space } from '../theme/metrics';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-
-function Elapsed({ tone }: { tone: Tone }): ReactNode {
-  return (
-    <Text
-      variant="chip"
-      tone={tone}
-      style={styles.elapsed}
-    >{`· ${useElapsed(formatClock)}`}</Text>
-  );
-}
+import { ElapsedClock } from './ElapsedClock';
 
 /** On Focus, whether the timer runs. Elsewhere, the current task and its time, leading back. */
 export function HeaderChip({ isOnFocus }: { isOnFocus: boolean }): ReactNode {
@@ -63,7 +52,9 @@ export function HeaderChip({ isOnFocus }: { isOnFocus: boolean }): ReactNode {
         >
           {current.title}
         </Text>
-        <Elapsed tone={tone} />
+        <Text variant="chip" tone={tone} style={styles.elapsed}>
+          · <ElapsedClock />
+        </Text>
       </View>
     </Touchable>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { ElapsedClock } from '../../components/ElapsedClock';
 import { formatClock, HOUR } from '../../domain/durations';
 import { useMinute } from '../../hooks/useClock';
 import { useElapsed } from '../../hooks/useElapsed';
@@ -12,6 +13,7 @@ import { layout } from '../../theme/layout';
 import { opacity, size, space } from '../../theme/metrics';
 import { formatPastTime } from '../../ui/dates';
 import { Text } from '../../ui/Text';
+import { webOnly } from '../../ui/webOnly';
 
 /** The arc moves a degree at a time, so most ticks redraw only the digits. */
 const STEPS_PER_LAP = 360;
@@ -20,6 +22,10 @@ const SHARE_OF_HEIGHT = 0.295;
 const MOST_GROWTH = 1.4;
 /** Font size times characters, as a share of the ring's width. */
 const DIGITS_FIT = 1.4;
+const DIGITS_LEADING = 1.25;
+
+// A page lays a flex item out along with its parent, whatever its size.
+const BLOCK = webOnly({ display: 'block' });
 
 function Arc({
   diameter,
@@ -69,17 +75,21 @@ function Digits({
   diameter: number;
   isPaused: boolean;
 }): ReactNode {
-  const clock = useElapsed(formatClock);
-  const fontSize = Math.floor((diameter * DIGITS_FIT) / clock.length);
+  const length = useElapsed((ms) => formatClock(ms).length);
+  const fontSize = Math.floor((diameter * DIGITS_FIT) / length);
+  const lineHeight = Math.round(fontSize * DIGITS_LEADING);
   return (
     <Text
       variant="digits"
       tone={isPaused ? 'textSecondary' : 'text'}
       role="timer"
       allowFontScaling={false}
-      style={{ fontSize }}
+      style={[
+        styles.digits,
+        { fontSize, lineHeight, height: lineHeight, width: diameter },
+      ]}
     >
-      {clock}
+      <ElapsedClock />
     </Text>
   );
 }
@@ -107,7 +117,9 @@ export function TimerRing({ isPaused }: { isPaused: boolean }): ReactNode {
   return (
     <View style={[styles.ring, { width: diameter, height: diameter }]}>
       <Arc diameter={diameter} isPaused={isPaused} />
-      <Digits diameter={diameter} isPaused={isPaused} />
+      <View style={BLOCK}>
+        <Digits diameter={diameter} isPaused={isPaused} />
+      </View>
       <Caption />
     </View>
   );
@@ -120,6 +132,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginVertical: space.xs,
     paddingTop: space.sm,
+  },
+  // A box of fixed size keeps each tick's layout from reaching the rest of the page.
+  digits: {
+    textAlign: 'center',
+    ...webOnly({ display: 'block', contain: 'strict' }),
   },
   fromTheTop: { transform: [{ rotate: '-90deg' }] },
   dimmed: { opacity: opacity.paused },
