@@ -20,7 +20,7 @@ test('a byte-order mark, Windows line ends, nulls and offsets make no difference
   const spelledOut = changed(({ tasks }) =>
     Object.assign(tasks[0], {
       dueAt: null,
-      createdAt: '2027-01-06T10:00:00+01:00',
+      createdAt: '2027-01-06 10:00:00+0100',
     }),
   );
   expect(

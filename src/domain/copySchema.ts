@@ -20,11 +20,21 @@ const id = z
   .string('should be an id')
   .check(z.regex(/^[\w.:-]{1,100}$/, 'should be an id'));
 
+const NOT_A_TIME =
+  'should be an ISO 8601 time with a zone, like 2027-01-06T14:00:00Z';
+
 const instant = z.pipe(
-  z.iso.datetime({
-    offset: true,
-    error: 'should be an ISO 8601 time with a zone, like 2027-01-06T14:00:00Z',
-  }),
+  z.pipe(
+    // Other tools write a space for the T, and offsets such as +0100.
+    z
+      .string(NOT_A_TIME)
+      .check(
+        z.overwrite((text) =>
+          text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+        ),
+      ),
+    z.iso.datetime({ offset: true, error: NOT_A_TIME }),
+  ),
   z.transform((text) => Date.parse(text)),
 );
 
