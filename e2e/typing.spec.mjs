@@ -157,6 +157,7 @@ test('a double click acts once', async ({ app }) => {
   await app.field('What came up?').fill('Call');
   await app.field('What came up?').press('Enter');
   await app.button('Resume Draft report').dblclick({ delay: 60 });
+  await app.isOn('Draft report');
   await app.tab('Stats');
   await expect(app.button('Running: Draft report')).toBeVisible();
 });

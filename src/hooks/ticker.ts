@@ -41,6 +41,8 @@ export function onTick(listener: () => void): () => void {
 
 /** Ticks land on the running timer's own seconds, so that it never skips one. */
 export function alignTicks(timerOrigin: Instant): void {
+  // Setting the timer again could push back a tick that is just due.
+  if (origin === timerOrigin) return;
   origin = timerOrigin;
   scheduleTick();
 }

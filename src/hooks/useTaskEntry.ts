@@ -14,6 +14,8 @@ import type { SuggestionListProps } from '../components/SuggestionList';
 interface Options {
   /** Offered while nothing is typed. */
   whenEmpty: Suggestion[];
+  /** They also stay while what is typed matches nothing. */
+  keepsOffering?: boolean;
   /** For the task being parked. */
   note?: string;
   onDone?: () => void;
@@ -22,13 +24,20 @@ interface Options {
 export interface TaskEntry {
   field: Omit<TitleFieldProps, 'label'>;
   list: SuggestionListProps;
+  /** What is typed, cleaned. */
+  text: string;
   isValid: boolean;
   start(): void;
   saveForLater(): void;
 }
 
 /** Naming the next task, with suggestions: the same on Focus and in the Switch sheet. */
-export function useTaskEntry({ whenEmpty, note, onDone }: Options): TaskEntry {
+export function useTaskEntry({
+  whenEmpty,
+  keepsOffering,
+  note,
+  onDone,
+}: Options): TaskEntry {
   const { actions, drafts } = useRuntime();
   const workspace = useAppState((state) => state.workspace);
   const history = useAppState((state) => state.history);
@@ -43,8 +52,9 @@ export function useTaskEntry({ whenEmpty, note, onDone }: Options): TaskEntry {
     () => (isValid ? suggest(workspace, history.titles, text) : []),
     [workspace, history, text, isValid],
   );
-  const typedOptions = isListClosed ? [] : matches;
-  const options = text ? typedOptions : whenEmpty;
+  const isSearch = matches.length > 0 && !isListClosed;
+  const otherwise = text && !keepsOffering ? [] : whenEmpty;
+  const options = isSearch ? matches : otherwise;
   const activeIndex = highlighted ? options.indexOf(highlighted) : -1;
 
   // The draft is read at the press, to catch a last change that has not been drawn, and stays if the save fails.
@@ -75,7 +85,7 @@ export function useTaskEntry({ whenEmpty, note, onDone }: Options): TaskEntry {
       setHighlighted(
         options[(activeIndex < 0 ? options.length : activeIndex) - 1] ?? null,
       );
-    else if (key === 'Escape' && (text || activeIndex >= 0)) {
+    else if (key === 'Escape' && (isSearch || activeIndex >= 0)) {
       setHighlighted(null);
       setListClosed(true);
     } else return false;
@@ -100,7 +110,14 @@ export function useTaskEntry({ whenEmpty, note, onDone }: Options): TaskEntry {
       listId: options.length > 0 ? listId : undefined,
       activeOptionId: activeIndex >= 0 ? `${listId}-${activeIndex}` : undefined,
     },
-    list: { id: listId, options, typed: text, activeIndex, onChoose: choose },
+    list: {
+      id: listId,
+      options,
+      typed: isSearch ? text : '',
+      activeIndex,
+      onChoose: choose,
+    },
+    text,
     isValid,
     start,
     saveForLater: () => void save(actions.saveForLater),

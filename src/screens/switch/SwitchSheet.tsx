@@ -27,8 +27,9 @@ function SwitchForm({
   const about = `${leaving.id} ${leaving.accumulatedMs}`;
   const note =
     noteDraft?.about === about ? noteDraft.text : (leaving.note ?? '');
-  const { field, list, isValid, start, saveForLater } = useTaskEntry({
+  const { field, list, text, isValid, start, saveForLater } = useTaskEntry({
     whenEmpty,
+    keepsOffering: true,
     note,
     onDone: close,
   });
@@ -44,12 +45,12 @@ function SwitchForm({
   return (
     <Sheet name="Switch" onClose={close} onCancel={cancel}>
       <TitleField {...field} label="What came up?" focusOn selectsOnFocus />
-      <WillWait title={leaving.title} typed={list.typed} />
+      <WillWait title={leaving.title} typed={text} />
       <TitleField
         label="Where did you leave off? (optional)"
         value={note}
         check={noteCheck}
-        onChange={(text) => setNoteDraft({ about, text })}
+        onChange={(typed) => setNoteDraft({ about, text: typed })}
         onSubmit={() => field.onSubmit(field.value)}
       />
       <Button
@@ -66,7 +67,7 @@ function SwitchForm({
         onPress={saveForLater}
       />
       <SuggestionList {...list} emptyLabel="Pick from backlog" />
-      {!list.typed && unlisted > 0 && (
+      {!text && unlisted > 0 && (
         <Text
           variant="small"
           tone="textSecondary"
