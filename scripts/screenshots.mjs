@@ -51,6 +51,7 @@ await page.clock.fastForward('03:12');
 await shoot('nudge');
 
 await app.press('Go back');
+await app.isOn('Draft report');
 await app.tab('Backlog');
 await app.field(BACKLOG_FIELD).fill('Call the bank tomorrow 3pm');
 await shoot('backlog');
