@@ -16,6 +16,12 @@ test('thoughts can be typed without a pause, and each new row is brought into vi
   ).toBeLessThan(40);
   await page.keyboard.type('Stretch in 20m\n');
   await expect(app.button('Edit Stretch')).toBeInViewport({ ratio: 1 });
+
+  await app.button('Edit Stretch').hover();
+  await page.mouse.wheel(0, 10_000);
+  await app.press('Delete Thought 60');
+  await expect(app.button('Undo')).toBeVisible();
+  await expect(app.button('Edit Thought 57')).toBeInViewport();
 });
 
 test('the picker is a real date-time input, and a past time is refused', async ({

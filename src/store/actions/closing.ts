@@ -27,7 +27,11 @@ export function createClosingActions({
           history: { titles },
           offeredId,
         } = store.getState();
-        const closed = { undoables: [...undoables, { task, status }] };
+        // A row still marked from before would pull the list back to it as this one goes.
+        const closed = {
+          undoables: [...undoables, { task, status }],
+          highlighted: null,
+        };
         if (task.completedAt === null) return closed;
 
         feel();
