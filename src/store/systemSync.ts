@@ -39,7 +39,8 @@ export function createSystemSync(
         ? permission !== 'granted'
         : asking === 'not yet' && permission === 'denied';
     store.setState({ permission, remindersBlocked: hadError || wasRefused });
-    await commitQuietly(recordNotificationIds(heldIds));
+    // Not awaited, or the next cancel would wait its turn behind the database.
+    void commitQuietly(recordNotificationIds(heldIds));
 
     cancelTopUp();
     if (ahead.length === 0 || isStopped) return;
