@@ -1,8 +1,10 @@
 // Runs Node on a screen and message bus of its own, with a throwaway home. Linux only.
 import { spawnSync } from 'node:child_process';
-import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 const home = mkdtempSync(join(tmpdir(), 'timer-desktop-'));
 cpSync(
@@ -35,5 +37,9 @@ const { status } = spawnSync(
     },
   },
 );
-rmSync(home, { recursive: true, force: true, maxRetries: 5 });
+// WebKit's processes write their caches as they go, a little after the app.
+await sleep(2000);
+await rm(home, { recursive: true, force: true, maxRetries: 5 }).catch(() =>
+  console.warn(`Could not remove ${home}`),
+);
 process.exit(status ?? 1);
