@@ -5,12 +5,21 @@ import type { Workspace } from './workspace';
 
 const LONG_SESSION_MS = 12 * HOUR;
 
-export function elapsedMs(
-  { current, session }: Workspace,
+/** A stopped timer has no origin. A running one never reads less than it has banked. */
+export function timerReading(
+  bankedMs: number,
+  origin: Instant | null,
   now: Instant,
 ): number {
-  const openMs = session ? Math.max(0, now - session.startedAt) : 0;
-  return (current?.accumulatedMs ?? 0) + openMs;
+  return origin === null ? bankedMs : Math.max(bankedMs, now - origin);
+}
+
+export function elapsedMs(workspace: Workspace, now: Instant): number {
+  return timerReading(
+    workspace.current?.accumulatedMs ?? 0,
+    timerOrigin(workspace),
+    now,
+  );
 }
 
 /** When the running timer would have read zero, had it never stopped. */

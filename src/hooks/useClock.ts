@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import { MINUTE } from '../domain/durations';
 import type { Instant } from '../domain/records';
-import { onTick } from './ticker';
+import { onTick } from '../services/ticker';
 
 /** Redraws only when what `read` makes of the time changes. */
 export function useClock<Value>(read: (now: Instant) => Value): Value {

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { timerOrigin } from '../domain/timing';
-import { alignTicks, onTick } from '../hooks/ticker';
+import { alignTicks, onTick } from '../services/ticker';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { UnavailableScreen } from '../screens/unavailable/UnavailableScreen';
 import { RuntimeContext } from '../store/context';

@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 
 import { SNOOZE } from '../../domain/dueTimes';
 import type { Reminder } from '../../domain/reminders';
-import { isOnScreen } from '../../hooks/ticker';
+import { isOnScreen } from '../../services/ticker';
 import { useClock } from '../../hooks/useClock';
 import { REMINDER_WORDS } from '../../services/reminders/notice';
 import { useActions } from '../../store/context';

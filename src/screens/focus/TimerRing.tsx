@@ -15,8 +15,8 @@ import { formatPastTime } from '../../ui/dates';
 import { Text } from '../../ui/Text';
 import { webOnly } from '../../ui/webOnly';
 
-/** The arc moves a degree at a time, so most ticks redraw only the digits. */
-const STEPS_PER_LAP = 360;
+/** The arc moves twice a minute, so most ticks redraw only the digits. */
+const STEPS_PER_LAP = 120;
 const SHARE_OF_HEIGHT = 0.295;
 /** The ring, and so its digits, grows this much with large text. */
 const MOST_GROWTH = 1.4;

@@ -3,7 +3,10 @@ import { AppState, type NativeEventSubscription } from 'react-native';
 import { SECOND } from '../domain/durations';
 import type { Instant } from '../domain/records';
 
-const listeners = new Set<() => void>();
+type Listener = () => void;
+
+const listeners = new Set<Listener>();
+const hiddenListeners = new Set<Listener>();
 let origin: Instant = 0;
 let timer: ReturnType<typeof setTimeout> | undefined;
 let foreground: NativeEventSubscription | undefined;
@@ -14,21 +17,22 @@ export function isOnScreen(): boolean {
 
 function scheduleTick(): void {
   clearTimeout(timer);
-  if (listeners.size === 0 || !isOnScreen()) return;
+  const audience = isOnScreen() ? listeners : hiddenListeners;
+  if (audience.size === 0) return;
   const intoSecond = (((Date.now() - origin) % SECOND) + SECOND) % SECOND;
-  timer = setTimeout(tick, SECOND - intoSecond);
+  timer = setTimeout(() => tick(audience), SECOND - intoSecond);
 }
 
-function tick(): void {
+function tick(audience: Set<Listener>): void {
   scheduleTick();
-  listeners.forEach((listener) => listener());
+  audience.forEach((listener) => listener());
 }
 
-/** The one clock that all screens share. It stops while the app is out of sight. */
-export function onTick(listener: () => void): () => void {
+/** The one clock that everything shares. It ticks as the app comes and goes, but not while it is out of sight. */
+export function onTick(listener: Listener): () => void {
   listeners.add(listener);
   if (listeners.size === 1) {
-    foreground = AppState.addEventListener('change', tick);
+    foreground = AppState.addEventListener('change', () => tick(listeners));
     scheduleTick();
   }
   return () => {
@@ -36,6 +40,17 @@ export function onTick(listener: () => void): () => void {
     if (listeners.size > 0) return;
     foreground?.remove();
     clearTimeout(timer);
+  };
+}
+
+/** For what still shows while the app is out of sight. */
+export function onTickEvenHidden(listener: Listener): () => void {
+  hiddenListeners.add(listener);
+  const stop = onTick(listener);
+  if (!isOnScreen()) scheduleTick();
+  return () => {
+    hiddenListeners.delete(listener);
+    stop();
   };
 }
 

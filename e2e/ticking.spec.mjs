@@ -1,0 +1,62 @@
+import { expect, test } from './app.mjs';
+
+const setHidden = (page, isHidden) =>
+  page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', {
+      value: value ? 'hidden' : 'visible',
+      configurable: true,
+    });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, isHidden);
+
+/** What changes on the page, and how many calls reach the database, in the next three seconds. */
+async function watchTicks(page) {
+  await page.evaluate(() => {
+    window.seen = { changed: [], databaseCalls: 0 };
+    new MutationObserver((records) => {
+      for (const { target } of records)
+        window.seen.changed.push(
+          target.parentElement.closest('[role=timer]') ? 'clock' : 'other',
+        );
+    }).observe(document.body, {
+      subtree: true,
+      childList: true,
+      attributes: true,
+      characterData: true,
+    });
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (...message) {
+      window.seen.databaseCalls++;
+      postMessage.apply(this, message);
+    };
+  });
+  await page.clock.runFor(3000);
+  return page.evaluate(() => window.seen);
+}
+
+test.beforeEach(async ({ app, page }) => {
+  await app.start('Draft report');
+  await app.pass(2);
+  await expect(app.timer).toHaveText(/^00:02:0\d$/);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+});
+
+test('a tick changes only the clock, and writes nothing', async ({ page }) => {
+  expect(await watchTicks(page)).toEqual({
+    changed: ['clock', 'clock', 'clock'],
+    databaseCalls: 0,
+  });
+});
+
+test('a hidden tab draws nothing, keeps its title ticking, and catches up', async ({
+  app,
+  page,
+}) => {
+  await setHidden(page, true);
+  const before = await page.title();
+  expect(await watchTicks(page)).toEqual({ changed: [], databaseCalls: 0 });
+  expect(await page.title()).not.toBe(before);
+
+  await setHidden(page, false);
+  await expect(app.timer).toHaveText((await page.title()).slice(0, 8));
+});
