@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { ENTRY_WORDS } from '../../src/components/entryWords';
 import { TitleField } from '../../src/components/TitleField';
 import { WillWait } from '../../src/components/WillWait';
 import { pickUpHint } from '../../src/domain/suggestions';
@@ -28,6 +29,7 @@ export function Popover(): ReactNode {
   const [problem, setProblem] = useState<string | null>(null);
   const { text, isValid } = checkTitle(value);
   const { current } = workspace;
+  const words = ENTRY_WORDS[current ? 'switch' : 'start'];
 
   // This is the window's whole page, so it never unmounts.
   useEffect(() => {
@@ -50,9 +52,9 @@ export function Popover(): ReactNode {
       style={styles.popover}
       contentContainerStyle={[layout.stack, styles.content]}
     >
-      <SectionLabel>{current ? 'Switch' : 'New task'}</SectionLabel>
+      <SectionLabel>{words.name}</SectionLabel>
       <TitleField
-        label={current ? 'What came up?' : 'What are you working on?'}
+        label={words.field}
         value={value}
         hint={isValid ? pickUpHint(workspace, text) : null}
         onChange={setValue}
@@ -66,7 +68,7 @@ export function Popover(): ReactNode {
         current && <WillWait title={current.title} typed={text} />
       )}
       <Button
-        label={current ? 'Park and start' : 'Start'}
+        label={words.confirm}
         kind="primary"
         size="medium"
         disabled={!isValid}

@@ -1,7 +1,6 @@
 import { invoke } from '@tauri-apps/api/core';
 import { register } from '@tauri-apps/plugin-global-shortcut';
 
-import { isLongSession } from '../../src/domain/timing';
 import type { Runtime } from '../../src/init/runtime';
 import { on, send, showWindow } from '../../src/services/desktopShell';
 import { APP_ROWS, menuRows, trayTitle, type Command } from './menuRows';
@@ -36,12 +35,9 @@ export function startMenuBar({ store, actions, finishWrites }: Runtime): void {
     await showWindow('popover');
   }
 
-  // These would bank a forgotten timer for good, so the window asks "Still on this?" first.
   const unlessForgotten =
     (command: (taskId: string) => Promise<unknown>) => (taskId: string) =>
-      isLongSession(store.getState().workspace.session, Date.now())
-        ? showWindow('main')
-        : command(taskId);
+      actions.mustAskFirst() ? showWindow('main') : command(taskId);
 
   const commands: Record<Command, (taskId: string) => Promise<unknown>> = {
     popover: unlessForgotten(openPopover),
@@ -59,10 +55,9 @@ export function startMenuBar({ store, actions, finishWrites }: Runtime): void {
     if ((await commands[command as Command]?.(taskId)) === false)
       await showWindow('main');
   });
-  on(
-    'notice-answer',
-    ([, answer]) => answer === 'accept' && unlessForgotten(async () => {})(''),
-  );
+  on('notice-answer', ([, answer]) => {
+    if (answer === 'accept' && actions.mustAskFirst()) void showWindow('main');
+  });
   on('start-typed', async (title) => {
     const isSaved = await actions.start(title);
     await send(

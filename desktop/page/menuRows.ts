@@ -1,3 +1,4 @@
+import { ENTRY_WORDS } from '../../src/components/entryWords';
 import { formatClock } from '../../src/domain/durations';
 import type { Instant } from '../../src/domain/records';
 import { nudgedTask } from '../../src/domain/reminders';
@@ -34,7 +35,7 @@ export function menuRows(workspace: Workspace, now: Instant): Row[] {
     nudged
       ? [row(`Go back to “${shorten(nudged.title)}”`, 'pickUp', nudged.id)]
       : [],
-    [row(current ? 'Switch…' : 'New task…', 'popover')],
+    [row(`${ENTRY_WORDS[current ? 'switch' : 'start'].name}…`, 'popover')],
     current
       ? [
           { text: shorten(current.title) },

@@ -1,5 +1,6 @@
 import {
   DEFAULT_SETTINGS,
+  UNFINISHED_STATUSES,
   type Instant,
   type Records,
   type Settings,
@@ -16,6 +17,7 @@ const DELETED_TASK_IDS = "(SELECT id FROM tasks WHERE status = 'deleted')";
 export const LIVE_SESSION = `taskId NOT IN ${DELETED_TASK_IDS}`;
 export const LIVE_SWITCH = `fromTaskId NOT IN ${DELETED_TASK_IDS} AND toTaskId NOT IN ${DELETED_TASK_IDS}`;
 
+const UNFINISHED_TASK = `status IN ('${UNFINISHED_STATUSES.join("', '")}')`;
 const NEWEST_SWITCH = 'rowid = (SELECT max(rowid) FROM switches)';
 
 async function readSettings(sql: Sql): Promise<Settings> {
@@ -27,10 +29,7 @@ async function readSettings(sql: Sql): Promise<Settings> {
 
 export async function readWorkspace(sql: Sql): Promise<Workspace> {
   return applyChange(EMPTY_WORKSPACE, {
-    tasks: await tables.tasks.select(
-      sql,
-      "status IN ('active', 'paused', 'parked', 'backlog')",
-    ),
+    tasks: await tables.tasks.select(sql, UNFINISHED_TASK),
     sessions: await tables.sessions.select(sql, 'endedAt IS NULL'),
     switches: await tables.switches.select(sql, NEWEST_SWITCH),
     settings: await readSettings(sql),

@@ -1,4 +1,4 @@
-import type { Task } from './records';
+import { isCurrent, type Task } from './records';
 import type { Rule } from './rule';
 import { startTiming, stopTiming } from './timing';
 import { findTask } from './workspace';
@@ -23,7 +23,7 @@ export function reopenTask(closed: Task, status: Task['status']): Rule {
   return (workspace, context) => {
     if (findTask(workspace, closed.id)) return null;
     const task = { ...closed, status, completedAt: null };
-    if (workspace.current && (status === 'active' || status === 'paused')) {
+    if (workspace.current && isCurrent(task)) {
       return { tasks: [{ ...task, status: 'parked', parkedAt: context.now }] };
     }
     if (status !== 'active') return { tasks: [task] };

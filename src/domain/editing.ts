@@ -1,8 +1,8 @@
-import { requireFuture, type DueChoice } from './dueTimes';
+import { isAhead, requireFuture, type DueChoice } from './dueTimes';
 import { DAY } from './durations';
 import { newTask, type Instant, type Task, type Toggle } from './records';
 import type { Rule } from './rule';
-import { requireTitle } from './titles';
+import { checkTitle, requireTitle } from './titles';
 import { findTask } from './workspace';
 
 const LONG_PARKED_MS = 7 * DAY;
@@ -11,6 +11,15 @@ export interface TaskEdit {
   title?: string;
   /** Null clears the due time. Left out, it stays exactly, even if it has passed. */
   due?: DueChoice | null;
+}
+
+/** Lets a form hold back what these rules would refuse, since its fields already say why. */
+export function canSave(
+  title: string,
+  due: TaskEdit['due'],
+  now: Instant,
+): boolean {
+  return checkTitle(title).isValid && (!due || isAhead(due, now));
 }
 
 function updateTask(

@@ -1,11 +1,15 @@
 /** Milliseconds since the Unix epoch, so no time zone can move it. */
 export type Instant = number;
 
-export const TASK_STATUSES = [
+/** A task with one of these is in the workspace. */
+export const UNFINISHED_STATUSES = [
   'backlog',
   'active',
   'paused',
   'parked',
+] as const;
+export const TASK_STATUSES = [
+  ...UNFINISHED_STATUSES,
   'done',
   'deleted',
 ] as const;

@@ -34,6 +34,13 @@ export interface FieldProps {
   children?: ReactNode;
 }
 
+/** With no `start` it only moves the caret. Phones have no such call, and need none. */
+function selectToEnd(input: TextInput | null, start?: number): void {
+  const element = input as Partial<HTMLTextAreaElement> | null;
+  const end = element?.value?.length ?? 0;
+  element?.setSelectionRange?.(start ?? end, end);
+}
+
 /** One line of text that wraps. Enter submits. */
 export function Field(props: FieldProps): ReactNode {
   const {
@@ -49,24 +56,19 @@ export function Field(props: FieldProps): ReactNode {
     children,
   } = props;
   const input = useRef<TextInput>(null);
-  const hasMounted = useRef(false);
   const [isFocused, setFocused] = useState(false);
 
+  // A page puts the caret before text that is already there. Phones put it after.
   useEffect(() => {
-    if (!focusOn) return;
-    // Moving the caret would end a composition.
-    if (input.current?.isFocused() && hasMounted.current && !selectsOnFocus)
-      return;
-    input.current?.focus();
-    // A page puts the caret before text that is already there. Phones put it after.
-    const element = input.current as Partial<HTMLTextAreaElement> | null;
-    const end = element?.value?.length ?? 0;
-    element?.setSelectionRange?.(selectsOnFocus ? 0 : end, end);
-  }, [focusOn, selectsOnFocus]);
+    if (input.current?.isFocused()) selectToEnd(input.current);
+  }, []);
 
   useEffect(() => {
-    hasMounted.current = true;
-  }, []);
+    // Moving the caret would end a composition.
+    if (!focusOn || (input.current?.isFocused() && !selectsOnFocus)) return;
+    input.current?.focus();
+    selectToEnd(input.current, selectsOnFocus ? 0 : undefined);
+  }, [focusOn, selectsOnFocus]);
 
   function submit(latest = value): void {
     // Autocorrect and dictation can make their last change along with the return key.

@@ -2,7 +2,8 @@ import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { readDuePhrase } from '../../domain/duePhrases';
-import { isAhead, type DueChoice } from '../../domain/dueTimes';
+import type { DueChoice } from '../../domain/dueTimes';
+import { canSave } from '../../domain/editing';
 import type { Instant } from '../../domain/records';
 import { checkTitle, type TextCheck } from '../../domain/titles';
 import { useMinute } from '../../hooks/useClock';
@@ -47,7 +48,7 @@ export function useCapture(): Capture {
   async function add(): Promise<void> {
     const taken = drafts.getState();
     const { check, due } = readDraft(taken, Date.now());
-    if (!check.isValid || (due && !isAhead(due, Date.now()))) return;
+    if (!canSave(check.text, due, Date.now())) return;
 
     // Emptied at once, so that the next thought can follow without a pause.
     drafts.setState(EMPTY_BACKLOG_DRAFT);

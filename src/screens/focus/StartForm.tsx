@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ENTRY_WORDS } from '../../components/entryWords';
 import { SuggestionList } from '../../components/SuggestionList';
 import { TitleField } from '../../components/TitleField';
 import { nextThings } from '../../domain/suggestions';
@@ -57,12 +58,12 @@ export function StartForm({ isSecondary, isUnseen }: Props): ReactNode {
       <TitleField
         {...field}
         onChange={onChange}
-        label="What are you working on?"
+        label={ENTRY_WORDS.start.field}
         isLarge={!isSecondary && !isCramped}
         focusOn={!isSecondary}
       />
       <Button
-        label="Start"
+        label={ENTRY_WORDS.start.confirm}
         icon="play"
         kind={isSecondary ? 'secondary' : 'primary'}
         size="large"

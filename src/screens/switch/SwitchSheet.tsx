@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 
+import { ENTRY_WORDS } from '../../components/entryWords';
 import { Sheet } from '../../components/Sheet';
 import { SuggestionList } from '../../components/SuggestionList';
 import { TitleField } from '../../components/TitleField';
@@ -43,8 +44,13 @@ function SwitchForm({
   }
 
   return (
-    <Sheet name="Switch" onClose={close} onCancel={cancel}>
-      <TitleField {...field} label="What came up?" focusOn selectsOnFocus />
+    <Sheet name={ENTRY_WORDS.switch.name} onClose={close} onCancel={cancel}>
+      <TitleField
+        {...field}
+        label={ENTRY_WORDS.switch.field}
+        focusOn
+        selectsOnFocus
+      />
       <WillWait title={leaving.title} typed={text} />
       <TitleField
         label="Where did you leave off? (optional)"
@@ -54,7 +60,7 @@ function SwitchForm({
         onSubmit={() => field.onSubmit(field.value)}
       />
       <Button
-        label="Park and start"
+        label={ENTRY_WORDS.switch.confirm}
         kind="primary"
         size="large"
         disabled={!isValid || !noteCheck.isValid}

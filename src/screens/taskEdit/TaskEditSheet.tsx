@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { DueChooser } from '../../components/due/DueChooser';
 import { Sheet } from '../../components/Sheet';
 import { TitleField } from '../../components/TitleField';
-import { isAhead, type DueChoice } from '../../domain/dueTimes';
+import type { DueChoice } from '../../domain/dueTimes';
+import { canSave } from '../../domain/editing';
 import type { Task } from '../../domain/records';
 import { checkTitle } from '../../domain/titles';
 import { findTask } from '../../domain/workspace';
@@ -30,9 +31,7 @@ function TaskEditForm({
   const { isValid } = checkTitle(title);
 
   async function save(typed: string): Promise<void> {
-    // The fields already say what is wrong.
-    if (!checkTitle(typed).isValid || (newDue && !isAhead(newDue, Date.now())))
-      return;
+    if (!canSave(typed, newDue, Date.now())) return;
     if (await edit(task.id, { title: typed, due: newDue })) close();
   }
 

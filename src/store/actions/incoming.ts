@@ -1,6 +1,5 @@
 import { followLink } from '../../domain/liveActivity';
 import { dueReminder, openNudge, reminderKind } from '../../domain/reminders';
-import { isLongSession } from '../../domain/timing';
 import type { Answer } from '../../services/reminders/types';
 import type { Core } from '../core';
 import type { BacklogActions } from './backlog';
@@ -16,11 +15,8 @@ export function createIncomingActions(
   { store, commit, finishWrites }: Core,
   actions: TimerActions & BacklogActions,
 ): IncomingActions {
-  // Switching would bank a forgotten timer for good, so "Still on this?" comes first.
-  const mustAskFirst = () =>
-    isLongSession(store.getState().workspace.session, Date.now());
   const pickUp = async (taskId: string) =>
-    mustAskFirst() || actions.pickUp(taskId);
+    actions.mustAskFirst() || actions.pickUp(taskId);
 
   async function answerNudge(
     reminderId: string,
@@ -64,7 +60,7 @@ export function createIncomingActions(
     async openLink(link) {
       store.setState({ destination: 'Focus' });
       await finishWrites();
-      if (!mustAskFirst()) await commit(followLink(link));
+      if (!actions.mustAskFirst()) await commit(followLink(link));
     },
   };
 }

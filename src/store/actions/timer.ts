@@ -4,13 +4,14 @@ import type { Rule } from '../../domain/rule';
 import { pickUp, startTitled } from '../../domain/switching';
 import {
   continueTimer,
+  isLongSession,
   keepLongSession,
   pauseTimer,
   trimLongSession,
 } from '../../domain/timing';
 import type { Core } from '../core';
 
-/** Each resolves to false if it changed nothing because of a problem. */
+/** Each write resolves to false if it changed nothing because of a problem. */
 export interface TimerActions {
   start(title: string, note?: string): Promise<boolean>;
   pickUp(taskId: string, note?: string): Promise<boolean>;
@@ -21,6 +22,8 @@ export interface TimerActions {
   keepParked(taskId: string): Promise<boolean>;
   keepLongSession(): Promise<boolean>;
   trimLongSession(): Promise<boolean>;
+  /** Ending a session from outside the app would bank a forgotten timer for good, so "Still on this?" comes first. */
+  mustAskFirst(): boolean;
 }
 
 export function createTimerActions({
@@ -44,5 +47,7 @@ export function createTimerActions({
     keepParked: (taskId) => commit(keepParked(taskId)),
     keepLongSession: () => commit(keepLongSession),
     trimLongSession: () => commit(trimLongSession),
+    mustAskFirst: () =>
+      isLongSession(store.getState().workspace.session, Date.now()),
   };
 }
