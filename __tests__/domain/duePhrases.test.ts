@@ -82,6 +82,13 @@ const PHRASES = lines(`
   Dinner tomorrow at 8 | Dinner @ 01-07 20:00
   Call bank tomorrow 3pm please | Call bank @ 01-07 15:00
   Stretch in an hour or so | Stretch @ 01-06 15:00
+  Take 2 pills in 4 hours | Take 2 pills @ 01-06 18:00
+  Run 5k at 6 | Run 5k @ 01-06 18:00
+  Fix what broke tomorrow | Fix what broke @ 01-07 09:00
+  Return the shoes I bought by friday | Return the shoes I bought @ 01-08 09:00
+  Return the shoes I bought, friday | Return the shoes I bought @ 01-08 09:00
+  Get the car fixed on Tuesday | Get the car fixed @ 01-12 09:00
+  Buy what we need on Saturday | Buy what we need @ 01-09 09:00
 `).map((line) => line.split(' | '));
 
 const TITLES = lines(`
@@ -97,6 +104,8 @@ const TITLES = lines(`
   Reply yesterday at 5 · Enjoy the evening · Plan date night · Say good morning · Call at 5pm EST · Tea in 0 minutes
   Prep for the meeting on Friday the 13th · Dentist Fri 14 Jan · Call Sam today or tomorrow · Look at 3 · Meds every day at 9
   Call Sam this weekend at 5 · Vet in March at 5pm · Swim Mondays at 7
+  Run 5k in 30 minutes · Write 1,000 words in an hour · Fix what broke on Tuesday · Ask Sam what happened on Monday
+  Email the man we met on Friday · Chase the form I sent them on 2 Feb · Write up what we agreed Monday
 `).flatMap((line) => line.split(' · '));
 
 test.each(PHRASES)('%s', (typed, expected) =>

@@ -132,6 +132,20 @@ const UNREAD_DATE = endsWith(
   '\\d+[/-]\\d+(?:[/-]\\d+)?|\\d+\\.\\d+\\.\\d+|\\d+(?:st|nd|rd|th)|\\d+(?::\\d\\d)? ?(?:[ap]m(?: [-–])?|[-–])',
 );
 
+/** "Run 5k in 30 minutes": the length is a pace. */
+const AMOUNT_OF_WORK = endsWith(
+  '\\d[\\d,.]* ?(?:k|km|miles?|laps|lengths|steps|reps|push-?ups|words|pages)',
+);
+const PAST_VERB = any(
+  '\\w\\w+[^e\\W]ed|agreed|used|did|was|were|had|got|went|came|saw|met|said|told|sent',
+  'bought|brought|broke|made|took|gave|left|lost|found|wrote|spoke|paid|spent',
+);
+/** "Fix what broke on Tuesday": the day is in a clause about the past. */
+const PAST_CLAUSE = new RegExp(
+  `\\b(?:what|who|which|that|i|we|you|he|she|they) ${PAST_VERB}\\b[^,;:–—-]*$`,
+  'i',
+);
+
 function belongsToTitle(
   before: string,
   phrase: string,
@@ -140,6 +154,12 @@ function belongsToTitle(
   const hasDay =
     parts.duration ?? parts.near ?? parts.date ?? parts.weekday ?? parts.today;
   if (!hasDay && UNREAD_DATE.test(before)) return true;
+  if (parts.duration && AMOUNT_OF_WORK.test(before)) return true;
+  const isBareDay =
+    (parts.weekday ?? parts.date) &&
+    !parts.time &&
+    !/\b(?:by|due|next|this)\b/i.test(phrase);
+  if (isBareDay && PAST_CLAUSE.test(before)) return true;
   if (/^(?:(?:in|at|on|by|due) |@)/i.test(phrase)) return false;
   const isAdverb = parts.near !== undefined && phrase.startsWith(parts.near);
   return PREPOSITION.test(before) || (!isAdverb && QUALIFIER.test(before));
