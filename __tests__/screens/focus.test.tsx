@@ -227,3 +227,14 @@ test('permission is asked at the first switch, which does not wait for the answe
   expect(device.pendingBodies()).toEqual(['Draft report']);
   expect(device.reminders.timesAsked).toBe(1);
 });
+
+test('a task parked for over a week is offered, but no longer nudged', async () => {
+  await switchTo('Call');
+  await press('Pause');
+  await pass(device, 8 * DAY);
+  await press('Stats');
+  expect(screen.queryByText('Go back to this?')).toBeNull();
+  await press('Focus');
+  await press('Done');
+  expect(screen.getByText('Pick this back up?')).toBeOnTheScreen();
+});

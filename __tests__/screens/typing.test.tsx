@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { HOUR, MINUTE } from '../../src/domain/durations';
 import { launchedDevice } from '../support/device';
 import {
+  andSettle,
   button,
   FOCUS_FIELD,
   heading,
@@ -137,6 +138,21 @@ test('with nothing parked, three next things are one tap away', async () => {
   ]);
   await press('Call, done today');
   expect(device.task('Call').status).toBe('active');
+});
+
+test('backlog tasks of one name are offered once, by the soonest', async () => {
+  const device = await openApp();
+  await andSettle(async () => {
+    for (const hours of [3, 1, 2, 4])
+      await device.act('add', 'Stretch', { inMs: hours * HOUR });
+    await device.act('add', 'Study', { inMs: 5 * HOUR });
+  });
+  expect(offered()).toEqual([
+    expect.stringMatching(/^Stretch, Today 15.00/),
+    expect.stringMatching(/^Study/),
+  ]);
+  await type(FOCUS_FIELD, 'st');
+  expect(offered()).toEqual(['Stretch, backlog', 'Study, backlog']);
 });
 
 test('a finish that was undone is not suggested', async () => {

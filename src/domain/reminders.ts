@@ -1,4 +1,5 @@
 import { SECOND } from './durations';
+import { isLongParked } from './editing';
 import type { Instant, Task } from './records';
 import type { Rule } from './rule';
 import type { Workspace } from './workspace';
@@ -40,10 +41,12 @@ export function openNudge({
   };
 }
 
-/** The parked task to say "Go back to this?" about, once the minute is up. */
+/** The parked task to say "Go back to this?" about, from when the minute is up until "Still want this?" takes over. */
 export function nudgedTask(workspace: Workspace, now: Instant): Task | null {
   const nudge = openNudge(workspace);
-  return nudge && nudge.fireAt <= now ? nudge.task : null;
+  return nudge && nudge.fireAt <= now && !isLongParked(nudge.task, now)
+    ? nudge.task
+    : null;
 }
 
 export const dismissNudge: Rule = ({ lastSwitch }) =>

@@ -19,6 +19,17 @@ export function isTask(suggestion: Suggestion): suggestion is Task {
   return 'id' in suggestion;
 }
 
+/** The first few with different names, since twins would look alike and crowd out the rest. */
+function firstDistinct(tasks: Task[], count: number): Task[] {
+  const byKey = new Map<string, Task>();
+  for (const task of tasks) {
+    if (byKey.size === count) break;
+    const key = titleKey(task.title);
+    if (!byKey.has(key)) byKey.set(key, task);
+  }
+  return [...byKey.values()];
+}
+
 /** Parked tasks, then the backlog, then finished titles. */
 export function suggest(
   workspace: Workspace,
@@ -27,9 +38,15 @@ export function suggest(
 ): Suggestion[] {
   const words = searchWords(typed);
   if (words.length === 0) return [];
-  const tasks = [...workspace.parked, ...workspace.backlog]
-    .filter((task) => hasEveryWord(fold(task.title), words))
-    .slice(0, MOST_SUGGESTIONS);
+  const matching = (list: Task[]) =>
+    firstDistinct(
+      list.filter((task) => hasEveryWord(fold(task.title), words)),
+      MOST_SUGGESTIONS,
+    );
+  const tasks = [
+    ...matching(workspace.parked),
+    ...matching(workspace.backlog),
+  ].slice(0, MOST_SUGGESTIONS);
   const shown = new Set(
     [...tasks, workspace.current].map((task) => task && titleKey(task.title)),
   );
@@ -50,9 +67,12 @@ export function nextThings(
 ): Suggestion[] {
   if (workspace.parked.length > 0) return [];
   const [today, tomorrow] = [dayStart(now), dayStart(now, 1)];
-  const dueToday = workspace.backlog
-    .filter(({ dueAt }) => dueAt !== null && dueAt >= today && dueAt < tomorrow)
-    .slice(0, MOST_NEXT_THINGS);
+  const dueToday = firstDistinct(
+    workspace.backlog.filter(
+      ({ dueAt }) => dueAt !== null && dueAt >= today && dueAt < tomorrow,
+    ),
+    MOST_NEXT_THINGS,
+  );
   const queued = new Set(workspace.backlog.map((task) => titleKey(task.title)));
   const recent = topTitles(
     history,
