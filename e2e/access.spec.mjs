@@ -1,9 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
-import { BACKLOG_FIELD, expect, test } from './app.mjs';
-
-const LONG_TITLE =
-  'Write up the notes from the planning meeting and send them round to everybody who could not make it, with all the slides';
+import { BACKLOG_FIELD, expect, LONG_TITLE, test } from './app.mjs';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
@@ -28,70 +25,71 @@ function awkwardControls() {
     .map((control) => control.ariaLabel);
 }
 
-for (const [width, height, text] of [
-  [320, 568, '100%'],
-  [320, 568, '200%'],
-  [390, 844, '100%'],
-  [1280, 800, '100%'],
+for (const [width, height, textScale] of [
+  [320, 568, 1],
+  [320, 568, 2],
+  [390, 844, 1],
+  [1280, 800, 1],
 ]) {
-  test(`every screen passes axe at ${width}×${height} with ${text} text`, async ({
-    app,
-    page,
-  }) => {
-    test.slow();
-    await page.setViewportSize({ width, height });
-    await page.addStyleTag({ content: `html { font-size: ${text} }` });
+  const sized = test.extend({ viewport: { width, height }, textScale });
+  sized(
+    `every screen passes axe at ${width}×${height} with ${100 * textScale}% text`,
+    async ({ app, page }) => {
+      test.slow();
 
-    async function check(name) {
-      await page.mouse.move(0, 0);
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      expect
-        .soft(
-          violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-          name,
-        )
-        .toEqual([]);
-      expect.soft(await page.evaluate(awkwardControls), name).toEqual([]);
-    }
+      async function check(name) {
+        await page.mouse.move(0, 0);
+        const { violations } = await new AxeBuilder({ page }).analyze();
+        expect
+          .soft(
+            violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+            name,
+          )
+          .toEqual([]);
+        expect.soft(await page.evaluate(awkwardControls), name).toEqual([]);
+      }
 
-    await expect(page.getByText('Nothing parked.')).toBeVisible();
-    await check('empty');
-    await app.start(LONG_TITLE);
-    await app.switchTo('Reply to landlord', 'Next: the costs table');
-    await app.pass(2);
-    await expect(app.button('Go back')).toBeVisible();
-    await check('nudge');
+      await expect(page.getByText('Nothing parked.')).toBeVisible();
+      await check('empty');
+      await app.start(LONG_TITLE);
+      await app.switchTo('Reply to landlord', 'Next: the costs table');
+      await app.pass(2);
+      await expect(app.button('Go back')).toBeVisible();
+      await check('nudge');
 
-    await app.press('Switch');
-    await page.keyboard.type('wr');
-    await page.keyboard.press('ArrowDown');
-    await check('Switch sheet');
-    await app.press('Cancel');
-    await app.press('Later');
+      await app.press('Switch');
+      await page.keyboard.type('wr');
+      await page.keyboard.press('ArrowDown');
+      await check('Switch sheet');
+      await app.press('Cancel');
+      await app.press('Later');
 
-    await app.tab('Backlog');
-    await app.add('Stretch in 5m');
-    await app.add(LONG_TITLE);
-    await app.field(BACKLOG_FIELD).fill('Call the bank tomorrow 3pm');
-    await app.pass(6);
-    await expect(app.button('Dismiss')).toBeVisible();
-    await check('Backlog and prompt');
-    await app.press('Dismiss');
-    await app.field(BACKLOG_FIELD).clear();
-    await app.press('Edit Stretch');
-    await page
-      .getByRole('dialog')
-      .getByRole('button', { name: 'Pick a time' })
-      .click();
-    await check('Task edit');
-    await app.press('Delete');
-    await check('toast');
+      await app.tab('Backlog');
+      await app.add('Stretch in 5m');
+      await app.add(LONG_TITLE);
+      await app.field(BACKLOG_FIELD).fill('Call the bank tomorrow 3pm');
+      await app.pass(6);
+      await expect(app.button('Dismiss')).toBeVisible();
+      await check('Backlog and prompt');
+      await app.press('Dismiss');
+      await app.field(BACKLOG_FIELD).clear();
+      await app.press('Edit Stretch');
+      await page
+        .getByRole('dialog')
+        .getByRole('button', { name: 'Pick a time' })
+        .click();
+      await check('Task edit');
+      await app.press('Delete');
+      await check('toast');
 
-    await app.tab('Stats');
-    await expect(page.getByRole('img', { name: /^Focus rose/ })).toBeVisible();
-    await check('Stats');
-    await app.tab('Settings');
-    await app.press('Delete all data');
-    await check('Settings');
-  });
+      await app.tab('Stats');
+      await expect(
+        page.getByRole('img', { name: /^Focus rose/ }),
+      ).toBeVisible();
+      await check('Stats');
+      await app.tab('Settings');
+      await app.press('Delete all data');
+      await check('Settings');
+    },
+  );
 }

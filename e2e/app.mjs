@@ -4,6 +4,8 @@ export { expect };
 
 export const FOCUS_FIELD = 'What are you working on?';
 export const BACKLOG_FIELD = 'Add something for later';
+export const LONG_TITLE =
+  'Write up the notes from the planning meeting and send them round to everybody who could not make it, with all the slides';
 
 /** Headless Chromium has no notification centre, so notifications land in a list. */
 function recordNotifications(permission) {
@@ -67,8 +69,9 @@ export function drive(page) {
 /** Every test also checks that the page threw nothing and asked no other origin for anything. */
 export const test = base.extend({
   permission: ['granted', { option: true }],
+  textScale: [1, { option: true }],
 
-  async app({ page, context, baseURL, permission }, run) {
+  async app({ page, context, baseURL, permission, textScale }, run) {
     const surprises = [];
     page.on('pageerror', (error) => surprises.push(error.message));
     context.on(
@@ -78,6 +81,11 @@ export const test = base.extend({
     );
     await context.addInitScript(recordNotifications, permission);
     await page.clock.install({ time: new Date('2027-01-06T14:00:00Z') });
+    const devtools = await context.newCDPSession(page);
+    await devtools.send('Page.enable');
+    await devtools.send('Page.setFontSizes', {
+      fontSizes: { standard: 16 * textScale },
+    });
     await page.goto('/');
 
     // Pausing jumps as sleep does. The clock then runs on, since the app needs its timers.

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCramped } from '../hooks/useIsCramped';
 import { useAppState } from '../store/context';
 import { color } from '../theme/color';
 import { layout } from '../theme/layout';
@@ -15,6 +16,7 @@ import { ElapsedClock } from './ElapsedClock';
 export function HeaderChip({ isOnFocus }: { isOnFocus: boolean }): ReactNode {
   const navigation = useNavigation();
   const current = useAppState((state) => state.workspace.current);
+  const isCramped = useIsCramped();
   const isRunning = current?.status === 'active';
   const status = isRunning ? 'Running' : 'Paused';
   const tone = isRunning ? 'running' : 'textSecondary';
@@ -37,24 +39,27 @@ export function HeaderChip({ isOnFocus }: { isOnFocus: boolean }): ReactNode {
       onPress={() => navigation.navigate('Tabs', { screen: 'Focus' })}
       style={styles.target}
     >
-      <View style={styles.chip}>
+      <View style={[styles.chip, isCramped && styles.twoLines]}>
         <Icon
           name={isRunning ? 'timer' : 'pause'}
           tone={tone}
           size={size.iconSmall}
         />
-        <Text
-          variant="chip"
-          tone={tone}
-          isUserText
-          numberOfLines={1}
-          style={layout.shrink}
-        >
-          {current.title}
-        </Text>
-        <Text variant="chip" tone={tone} style={styles.elapsed}>
-          · <ElapsedClock />
-        </Text>
+        <View style={[layout.shrink, !isCramped && styles.oneLine]}>
+          <Text
+            variant="chip"
+            tone={tone}
+            isUserText
+            numberOfLines={1}
+            style={layout.shrink}
+          >
+            {current.title}
+          </Text>
+          <Text variant="chip" tone={tone} style={styles.elapsed}>
+            {!isCramped && '· '}
+            <ElapsedClock />
+          </Text>
+        </View>
       </View>
     </Touchable>
   );
@@ -62,6 +67,8 @@ export function HeaderChip({ isOnFocus }: { isOnFocus: boolean }): ReactNode {
 
 const styles = StyleSheet.create({
   elapsed: { flexShrink: 0 },
+  oneLine: { flexDirection: 'row', gap: space.xs },
+  twoLines: { paddingVertical: space.xs },
   target: { flexShrink: 1, minHeight: size.target, justifyContent: 'center' },
   chip: {
     flexDirection: 'row',

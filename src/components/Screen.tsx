@@ -6,6 +6,7 @@ import { useIsWide } from '../hooks/useIsWide';
 import { layout } from '../theme/layout';
 import { size, space } from '../theme/metrics';
 import { Backdrop } from '../ui/Backdrop';
+import { FOCUS_LANDING } from '../ui/focusMarks';
 import { Text } from '../ui/Text';
 import { HeaderChip } from './HeaderChip';
 import { Notices } from './notices/Notices';
@@ -36,7 +37,7 @@ export function Screen({ name, children }: Props): ReactNode {
         style={layout.fill}
       >
         <View style={[layout.column, styles.header]}>
-          <Text variant="screenName" headingLevel={1}>
+          <Text {...FOCUS_LANDING} variant="screenName" headingLevel={1}>
             {name}
           </Text>
           <HeaderChip isOnFocus={isFocus} />

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { timerOrigin } from '../domain/timing';
 import { alignTicks, onTick } from '../services/ticker';
+import { useFocusRecovery } from '../hooks/useFocusRecovery';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { UnavailableScreen } from '../screens/unavailable/UnavailableScreen';
 import { RuntimeContext } from '../store/context';
@@ -17,6 +18,7 @@ export function Root({ runtime }: { runtime: Runtime }): ReactNode {
   const phase = useStore(store, (state) => state.phase);
   const canDraw = useAssets(phase.name === 'opening');
 
+  useFocusRecovery();
   useEffect(() => onTick(actions.watchClock), [actions]);
   useEffect(() => {
     const align = () =>

@@ -10,6 +10,7 @@ for (const [name, uri] of Object.entries(FONT_FILES)) {
 
 document.head.appendChild(document.createElement('style')).textContent = `
   :focus-visible:not(textarea) { outline: ${size.outline}px solid ${color.running}; outline-offset: ${size.outline}px }
+  [data-landing]:focus-visible { outline: none }
   * { scrollbar-width: thin; scrollbar-color: ${color.track} ${color.clear} }
   ::backdrop { background: none }
 `;

@@ -17,6 +17,7 @@ export const layout = StyleSheet.create({
   },
   scrollEnd: { paddingBottom: space.xl },
   stack: { gap: space.md },
+  tightStack: { gap: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrappingRow: {
     flexDirection: 'row',

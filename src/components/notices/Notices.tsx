@@ -28,5 +28,5 @@ export function Notices({ isOnFocus }: { isOnFocus: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notices: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
+  notices: { flexGrow: 0, flexShrink: 0, maxHeight: '66%' },
 });

@@ -1,9 +1,7 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { openDueReminders } from '../../domain/reminders';
-import { isLongSession } from '../../domain/timing';
-import { useClock } from '../../hooks/useClock';
 import { useNudgedTask } from '../../hooks/useNudgedTask';
+import { useQuestions } from '../../hooks/useQuestions';
 import { REMINDER_WORDS } from '../../services/reminders/notice';
 import { useActions, useAppState } from '../../store/context';
 import { Button } from '../../ui/Button';
@@ -14,25 +12,15 @@ import { Prompt } from './Prompt';
 /** The one question that most needs an answer. On Focus, the nudge is in the parked row instead. */
 export function Question({ isOnFocus }: { isOnFocus: boolean }): ReactNode {
   const { keepLongSession, trimLongSession } = useActions();
-  const workspace = useAppState((state) => state.workspace);
-  const promptedId = useAppState((state) => state.promptedId);
-
-  const isLong = useClock((now) => isLongSession(workspace.session, now));
-  const reminders = useMemo(
-    () => openDueReminders(workspace, promptedId),
-    [workspace, promptedId],
-  );
-  const firstAhead = useClock((now) =>
-    reminders.findIndex(({ fireAt }) => fireAt > now),
-  );
-  const due = firstAhead < 0 ? reminders : reminders.slice(0, firstAhead);
+  const current = useAppState(({ workspace }) => workspace.current);
+  const { isForgotten, due } = useQuestions();
   const nudged = useNudgedTask();
 
-  if (isLong && workspace.current) {
+  if (isForgotten && current) {
     return (
       <Prompt
         question="Still on this?"
-        title={workspace.current.title}
+        title={current.title}
         detail="The timer has run for over 12 hours."
       >
         <Button label="Trim to 12h" kind="ghost" onPress={trimLongSession} />

@@ -11,6 +11,7 @@ import { size, space } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { formatDue } from '../../ui/dates';
+import { FOCUS_ROW } from '../../ui/focusMarks';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { SwipeActions } from './SwipeActions';
@@ -59,7 +60,7 @@ export const BacklogRow = memo(function BacklogRow({
       : formatDue(dueAt, hasPassed ? Math.max(minute, dueAt) : minute);
 
   return (
-    <View style={[styles.slot, { height }]}>
+    <View {...FOCUS_ROW} style={[styles.slot, { height }]}>
       <SwipeActions
         onSwipeRight={() => pickUp(id)}
         onSwipeLeft={() => remove(id)}

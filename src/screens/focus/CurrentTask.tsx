@@ -3,27 +3,41 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Task } from '../../domain/records';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useActions } from '../../store/context';
 import { layout } from '../../theme/layout';
 import { size, space } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
+import { FOCUS_LANDING } from '../../ui/focusMarks';
 import { Text } from '../../ui/Text';
-import { TimerRing } from './TimerRing';
+import { Timer } from './Timer';
 
+/** In characters at normal text size. */
 const LONG_TITLE = 36;
+/** With no room for the ring, a longer title shows whole only in Task edit. */
+const TIGHT_TITLE_LINES = 3;
 
-export function CurrentTask({ task }: { task: Task }): ReactNode {
+interface Props {
+  task: Task;
+  ringDiameter: number | null;
+}
+
+export function CurrentTask({ task, ringDiameter }: Props): ReactNode {
   const navigation = useNavigation();
   const { finish, pause, continueTimer } = useActions();
   const isPaused = task.status === 'paused';
+  const isTight = ringDiameter === null;
+  const isLong = task.title.length * useTextScale() ** 2 > LONG_TITLE;
   const edit = () => navigation.navigate('TaskEdit', { taskId: task.id });
 
   return (
-    <View style={layout.stack}>
+    <View style={isTight ? layout.tightStack : layout.stack}>
       <View>
         <View style={styles.titleRow}>
           <Text
-            variant={task.title.length > LONG_TITLE ? 'large' : 'title'}
+            {...FOCUS_LANDING}
+            variant={isLong ? 'large' : 'title'}
+            numberOfLines={isTight ? TIGHT_TITLE_LINES : undefined}
             headingLevel={2}
             isUserText
             onPress={edit}
@@ -48,13 +62,13 @@ export function CurrentTask({ task }: { task: Task }): ReactNode {
             {task.note}
           </Text>
         )}
-        <TimerRing isPaused={isPaused} />
+        <Timer diameter={ringDiameter} isPaused={isPaused} />
       </View>
       <Button
         label="Switch"
         icon="switch"
         kind="primary"
-        size="large"
+        size={isTight ? 'medium' : 'large'}
         shortcut="S"
         onPress={() => navigation.navigate('Switch')}
       />

@@ -14,6 +14,7 @@ import { ParkedRow } from './ParkedRow';
 import { RemindersBanner } from './RemindersBanner';
 import { ResumeOffer } from './ResumeOffer';
 import { StartForm } from './StartForm';
+import { useRingDiameter } from './useRingDiameter';
 
 export function FocusScreen(): ReactNode {
   const isReady = useAppState(({ phase }) => phase.name === 'ready');
@@ -22,6 +23,8 @@ export function FocusScreen(): ReactNode {
   const offeredId = useAppState((state) => state.offeredId);
   const [hadCurrentTask] = useDraft('hadCurrentTask');
   const nudged = useNudgedTask();
+  const ringDiameter = useRingDiameter();
+  const isTight = current !== null && ringDiameter === null;
 
   const offered = current
     ? undefined
@@ -37,11 +40,11 @@ export function FocusScreen(): ReactNode {
   );
 
   const top = (
-    <View style={layout.stack}>
+    <View style={isTight ? layout.tightStack : layout.stack}>
       <RemindersBanner />
       {offered && <ResumeOffer task={offered} isNudged={offered === nudged} />}
       {current ? (
-        <CurrentTask task={current} />
+        <CurrentTask task={current} ringDiameter={ringDiameter} />
       ) : (
         <StartForm
           isSecondary={Boolean(offered)}
@@ -49,7 +52,7 @@ export function FocusScreen(): ReactNode {
         />
       )}
       {hasTray && (
-        <SectionLabel style={styles.trayLabel}>
+        <SectionLabel style={!isTight && styles.trayLabel}>
           {tray.length > 0 ? `Parked · ${tray.length}` : 'Parked'}
         </SectionLabel>
       )}
@@ -66,7 +69,6 @@ export function FocusScreen(): ReactNode {
       <FlatList
         ref={list}
         data={tray}
-
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <ParkedRow

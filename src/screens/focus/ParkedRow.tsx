@@ -27,19 +27,16 @@ export const ParkedRow = memo(function ParkedRow({
 }: Props) {
   const { pickUp, keepParked, remove } = useActions();
   const isOld = useClock((now) => isLongParked(task, now));
-  const asksToGoBack = isNudged && !isOld;
-
   return (
-    <Card isLit={asksToGoBack} style={styles.row}>
+    <Card isLit={isNudged} style={styles.row}>
       <Text variant="small" tone="running" aria-live="polite">
-        {isOld
-          ? 'Still want this?'
-          : asksToGoBack && REMINDER_WORDS.return.title}
+        {isOld ? 'Still want this?' : isNudged && REMINDER_WORDS.return.title}
       </Text>
       <View style={layout.wrappingRow}>
         <ParkedSummary
           task={task}
-          style={asksToGoBack || isOld ? layout.grow : layout.rowText}
+          hidesFacts={isNudged}
+          style={isNudged || isOld ? layout.grow : layout.rowText}
         />
         <View style={[layout.wrappingRow, layout.rowEnd]}>
           {isOld && (
@@ -56,7 +53,7 @@ export const ParkedRow = memo(function ParkedRow({
               onPress={() => keepParked(task.id)}
             />
           )}
-          {asksToGoBack ? (
+          {isNudged ? (
             <NudgeAnswers taskId={task.id} />
           ) : (
             <Button

@@ -9,10 +9,12 @@ import { Text } from '../../ui/Text';
 
 interface Props {
   task: Task;
+  /** Leaves a nudge room for its answers. */
+  hidesFacts?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ParkedSummary({ task, style }: Props): ReactNode {
+export function ParkedSummary({ task, hidesFacts, style }: Props): ReactNode {
   const ago = useClock((now) => formatAgo(now - (task.parkedAt ?? now)));
   const facts = `parked ${ago} · ${formatDuration(task.accumulatedMs)} so far`;
   return (
@@ -21,9 +23,11 @@ export function ParkedSummary({ task, style }: Props): ReactNode {
       spokenDetails={`${facts}. ${task.note ?? ''}`}
       style={style}
     >
-      <Text variant="small" tone="textSecondary">
-        {facts}
-      </Text>
+      {!hidesFacts && (
+        <Text variant="small" tone="textSecondary">
+          {facts}
+        </Text>
+      )}
       {task.note && (
         <Text variant="small" isUserText>
           {task.note}

@@ -4,16 +4,20 @@ import { StyleSheet } from 'react-native';
 
 import { needsReminders } from '../../domain/reminders';
 import { useAppState } from '../../store/context';
+import type { AppState } from '../../store/state';
 import { radius } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
 
+export function showsRemindersBanner({
+  remindersBlocked,
+  workspace,
+}: AppState): boolean {
+  return remindersBlocked && needsReminders(workspace);
+}
+
 export function RemindersBanner(): ReactNode {
   const navigation = useNavigation();
-  const isShown = useAppState(
-    ({ remindersBlocked, workspace }) =>
-      remindersBlocked && needsReminders(workspace),
-  );
-  if (!isShown) return null;
+  if (!useAppState(showsRemindersBanner)) return null;
   return (
     <Button
       label="Reminders are off"

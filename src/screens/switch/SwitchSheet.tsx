@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ENTRY_WORDS } from '../../components/entryWords';
 import { Sheet } from '../../components/Sheet';
@@ -7,13 +8,17 @@ import { TitleField } from '../../components/TitleField';
 import { WillWait } from '../../components/WillWait';
 import type { Task } from '../../domain/records';
 import { checkNote } from '../../domain/titles';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useSheetTask } from '../../hooks/useSheetTask';
 import { useTaskEntry } from '../../hooks/useTaskEntry';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useAppState, useDraft } from '../../store/context';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 
 const MOST_PICKS = 5;
+/** With less than this above the keyboard, the note would push the main button out of sight. */
+const HEIGHT_WITH_NOTE = 360;
 
 function SwitchForm({
   leaving,
@@ -37,6 +42,18 @@ function SwitchForm({
   const noteCheck = checkNote(note);
   const unlisted = backlog.length - whenEmpty.length;
 
+  const room = useWindowDimensions().height - useKeyboardHeight();
+  const isShort = room / useTextScale() < HEIGHT_WITH_NOTE;
+  const confirm = (
+    <Button
+      label={ENTRY_WORDS.switch.confirm}
+      kind="primary"
+      size="large"
+      disabled={!isValid || !noteCheck.isValid}
+      onPress={start}
+    />
+  );
+
   function cancel(): void {
     field.onChange('');
     setNoteDraft(null);
@@ -51,6 +68,7 @@ function SwitchForm({
         focusOn
         selectsOnFocus
       />
+      {isShort && confirm}
       <WillWait title={leaving.title} typed={text} />
       <TitleField
         label="Where did you leave off? (optional)"
@@ -59,13 +77,7 @@ function SwitchForm({
         onChange={(typed) => setNoteDraft({ about, text: typed })}
         onSubmit={() => field.onSubmit(field.value)}
       />
-      <Button
-        label={ENTRY_WORDS.switch.confirm}
-        kind="primary"
-        size="large"
-        disabled={!isValid || !noteCheck.isValid}
-        onPress={start}
-      />
+      {!isShort && confirm}
       <Button
         label="Save for later instead"
         kind="ghost"

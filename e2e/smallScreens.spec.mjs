@@ -1,0 +1,84 @@
+import { expect, LONG_TITLE, test } from './app.mjs';
+
+const SMALL_PHONE = { width: 320, height: 568 };
+
+/** Whole, with no scrolling. */
+async function expectInView(app, names) {
+  await expect(app.timer).toBeInViewport({ ratio: 1 });
+  for (const name of names)
+    await expect(app.button(name), name).toBeInViewport({ ratio: 0.95 });
+}
+
+async function awaitNudge(app) {
+  await app.start('Draft report');
+  await app.switchTo('Reply to landlord', 'Next: the costs table');
+  await app.pass(2);
+}
+
+async function addDueSoon(app) {
+  await app.tab('Backlog');
+  await app.add('Take the bins out in 1 minute');
+  await app.tab('Focus');
+}
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: SMALL_PHONE, permission: 'denied' });
+
+  test('the nudge can be answered, even below the banner', async ({ app }) => {
+    await awaitNudge(app);
+    await expectInView(app, [
+      'Reminders are off',
+      'Switch',
+      'Done',
+      'Later',
+      'Go back',
+    ]);
+  });
+
+  test('a due prompt leaves the timer its buttons', async ({ app }) => {
+    await app.start('Draft report');
+    await addDueSoon(app);
+    await app.pass(2);
+    await expectInView(app, ['Switch', 'Done', 'Pause', 'Start now']);
+  });
+
+  test('Park and start stays above the keyboard', async ({ app, page }) => {
+    await app.start('Draft report');
+    await app.press('Switch');
+    await page.setViewportSize({ width: 320, height: 300 });
+    await expect(app.button('Park and start')).toBeInViewport({ ratio: 1 });
+    await expect(app.field('What came up?')).toBeFocused();
+  });
+});
+
+test.describe('on a small phone at 200% text', () => {
+  test.use({ viewport: SMALL_PHONE, textScale: 2 });
+
+  test('the longest title leaves room for the time and Switch', async ({
+    app,
+  }) => {
+    await app.start(LONG_TITLE);
+    await expectInView(app, ['Switch']);
+  });
+
+  test('a due prompt shows all its answers', async ({ app }) => {
+    await app.start('Draft report');
+    await addDueSoon(app);
+    await app.pass(2);
+    await expectInView(app, ['Dismiss', 'In 15 min', 'Start now']);
+  });
+});
+
+for (const viewport of [
+  { width: 390, height: 844 },
+  { width: 1280, height: 800 },
+]) {
+  test.extend({ viewport })(
+    `a nudge and a due prompt fit together at ${viewport.width} wide`,
+    async ({ app }) => {
+      await addDueSoon(app);
+      await awaitNudge(app);
+      await expectInView(app, ['Switch', 'Go back', 'Start now']);
+    },
+  );
+}
