@@ -126,8 +126,11 @@ function readChoices({ parts, title }: PhraseMatch, now: Instant): DueChoice[] {
 /** Reads a future time from the end of what was typed. Null means that it is all title. */
 export function readDuePhrase(typed: string, now: Instant): DuePhrase | null {
   const text = cleanText(typed);
+  // The patterns are slow on first use, so an empty field does not run them.
   const match =
-    text.length <= 2 * TITLE_LIMIT + LONGEST_PHRASE && matchPhrase(text);
+    text &&
+    text.length <= 2 * TITLE_LIMIT + LONGEST_PHRASE &&
+    matchPhrase(text);
   if (!match) return null;
   const due = readChoices(match, now).find((choice) => isAhead(choice, now));
   return due ? { title: match.title, phrase: match.phrase, due } : null;

@@ -1,8 +1,10 @@
 import { FontDisplay, loadAsync } from 'expo-font';
+import { useEffect } from 'react';
 
 import { color } from '../theme/color';
 import { size } from '../theme/metrics';
 import { FONT_FILES } from '../theme/typography';
+import { formatDateTime } from '../ui/dates';
 
 for (const [name, uri] of Object.entries(FONT_FILES)) {
   loadAsync(name, { uri, display: FontDisplay.SWAP }).catch(() => {});
@@ -17,5 +19,9 @@ document.head.appendChild(document.createElement('style')).textContent = `
 
 /** A page waits for neither fonts nor data, so the field takes typing at once. */
 export function useAssets(): boolean {
+  // The first date loads the locale's data, which is slow. The page is idle while the database opens.
+  useEffect(() => {
+    requestAnimationFrame(() => setTimeout(() => formatDateTime(0, 0)));
+  }, []);
   return true;
 }

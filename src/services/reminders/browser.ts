@@ -16,13 +16,20 @@ const show: ShowNotice = async (notice, answer) => {
   return () => notification.close();
 };
 
-async function permissionStatus(): Promise<Permission> {
+function readPermission(): Permission {
   // Phone browsers notify only from a service worker, which has no timers.
   if (!('Notification' in window) || navigator.userAgent.includes('Android'))
     return 'denied';
-  return Notification.permission === 'default'
-    ? 'undetermined'
-    : Notification.permission;
+  const { permission } = Notification;
+  return permission === 'default' ? 'undetermined' : permission;
+}
+
+let justRead: Permission | null = null;
+
+/** Each reading blocks the page, so a run of reminders shares one. */
+async function permissionStatus(): Promise<Permission> {
+  if (!justRead) setTimeout(() => (justRead = null));
+  return (justRead ??= readPermission());
 }
 
 export function createBrowserReminders(): Reminders {
@@ -33,7 +40,10 @@ export function createBrowserReminders(): Reminders {
   );
   return {
     ...reminders,
-    requestPermission: async () => Notification.requestPermission(),
+    async requestPermission() {
+      await Notification.requestPermission();
+      justRead = null;
+    },
     limitation: 'Reminders come only while this tab is open.',
   };
 }
