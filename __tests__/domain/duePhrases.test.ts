@@ -83,6 +83,30 @@ const PHRASES = lines(`
   Call bank tomorrow 3pm please | Call bank @ 01-07 15:00
   Stretch in an hour or so | Stretch @ 01-06 15:00
   Take 2 pills in 4 hours | Take 2 pills @ 01-06 18:00
+  Invoice on monday next week | Invoice @ 01-11 09:00
+  Invoice friday next week at 3pm | Invoice @ 01-15 15:00
+  Invoice next week on friday | Invoice @ 01-15 09:00
+  Invoice next week, tues 10am | Invoice @ 01-12 10:00
+  Call Bob tomorrow at 7 in the evening | Call Bob @ 01-07 19:00
+  Call Bob friday at 9 at night | Call Bob @ 01-08 21:00
+  Call Bob tomorrow in the morning at 9 | Call Bob @ 01-07 09:00
+  Call Bob in a couple of days at 5pm | Call Bob @ 01-08 17:00
+  Call Bob weds at 1pm | Call Bob @ 01-13 13:00
+  Pack for tomorrow's trip at 8 | Pack for tomorrow's trip @ 01-06 20:00
+  Print the slides for Monday in 10 min | Print the slides for Monday @ 01-06 14:10
+  Plan the week tomorrow | Plan the week @ 01-07 09:00
+  Cancel that unused subscription on Friday | Cancel that unused subscription @ 01-08 09:00
+  Tell Sam I said hi on Friday | Tell Sam I said hi @ 01-08 09:00
+  Print 10 pages in 5 min | Print 10 pages @ 01-06 14:05
+  Buy breakfast cereal at 5 | Buy breakfast cereal @ 01-06 17:00
+  Wake the baby at 3 | Wake the baby @ 01-06 15:00
+  Buy drinks tomorrow at 9 | Buy drinks @ 01-07 09:00
+  Book dinner table tomorrow at 10 | Book dinner table @ 01-07 10:00
+  Dinner with Sam tomorrow at 8 | Dinner with Sam @ 01-07 20:00
+  Make breakfast at 7 | Make breakfast @ 01-07 07:00
+  Call Bob at 7 in the evening on friday | Call Bob @ 01-08 19:00
+  Move the 3pm call tomorrow | Move the 3pm call @ 01-07 09:00
+  Look at 3 flats on Saturday | Look at 3 flats @ 01-09 09:00
   Run 5k at 6 | Run 5k @ 01-06 18:00
   Fix what broke tomorrow | Fix what broke @ 01-07 09:00
   Return the shoes I bought by friday | Return the shoes I bought @ 01-08 09:00
@@ -106,6 +130,12 @@ const TITLES = lines(`
   Call Sam this weekend at 5 · Vet in March at 5pm · Swim Mondays at 7
   Run 5k in 30 minutes · Write 1,000 words in an hour · Fix what broke on Tuesday · Ask Sam what happened on Monday
   Email the man we met on Friday · Chase the form I sent them on 2 Feb · Write up what we agreed Monday
+  Run a mile in 8 minutes · Row 2000m in 8 minutes · Do 50 squats in 5 minutes · Water plants every morning at 9
+  Dentist a week on friday · Dentist a week tomorrow · Dentist on friday in 2 weeks · Dentist in 2 weeks on friday
+  Call tomorrow lunchtime at 1 · Tomorrow call mum at 5 · Call mum friday about tickets at 5 · 31 Jan dentist at 5
+  Call Bob in 2 months at 5pm · Call Bob next month on monday · Call Bob in a few days at 5
+  Call Bob 5pm sharp tomorrow · Call Bob at half 5 tomorrow · Call Bob at 5ish tomorrow · Call Bob after 3 on friday
+  Workshop 2-4pm tomorrow · Call Bob on sat about Rex at 10 · Call Bob on 3 Feb next week
 `).flatMap((line) => line.split(' · '));
 
 test.each(PHRASES)('%s', (typed, expected) =>

@@ -3,9 +3,9 @@
  * most ordinary titles, so it is shown only what matches here.
  */
 
-const any = (...choices: string[]) => `(?:${choices.join('|')})`;
+export const any = (...choices: string[]): string => `(?:${choices.join('|')})`;
 
-const NUMBER_WORD =
+export const NUMBER_WORD =
   'one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve';
 
 /** Words that chrono-node does not know in every place, and what it is shown for them. */
@@ -33,6 +33,7 @@ export const PLAIN_SPELLINGS: Record<string, string> = {
   tommorrow: 'tomorrow',
   tomorow: 'tomorrow',
   tues: 'tue',
+  weds: 'wed',
   noon: '12pm',
   midday: '12pm',
 };
@@ -49,22 +50,26 @@ const DURATION = any(
   'an hour and a half',
 );
 
-const FULL_WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
-const SHORT_WEEKDAY = '(?:mon|tues?|wed|thu|thurs?|fri|sat|sun)';
+export const FULL_WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
+export const SHORT_WEEKDAY = '(?:mon|tues?|weds?|thu|thurs?|fri|sat|sun)';
 const WEEKDAY = any(FULL_WEEKDAY, SHORT_WEEKDAY);
-const MONTH = any(
+export const MONTH = any(
   'january|february|march|april|may|june|july|august|september|october|november|december',
   'jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec',
 );
 const DAY_NUMBER = '\\d{1,2}(?:st|nd|rd|th)?';
-const DATE = any(
+export const DATE = any(
   `(?:${WEEKDAY},? )?${any(`(?:the )?${DAY_NUMBER}(?: of)? ${MONTH}`, `${MONTH} ${DAY_NUMBER}`)}(?:,? 20\\d\\d)?`,
   '20\\d\\d-\\d\\d-\\d\\d',
 );
-const NEAR_DAY =
-  '(?:(?:later )?today|tonight|(?:the )?day after tomorrow|tomorrow|tomm?orr?ow|tmrw?|tomoz)';
+export const TOMORROW = '(?:tomm?orr?ow|tmrw?|tomoz)';
+const NEAR_DAY = `(?:(?:later )?today|tonight|(?:the )?day after tomorrow|${TOMORROW})`;
+const NEXT_WEEKS_DAY = any(
+  `${WEEKDAY},? next week`,
+  `next week,? (?:on )?${WEEKDAY}`,
+);
 const DAYS_AHEAD = any(
-  `in (?:\\d{1,2}|${NUMBER_WORD}) (?:days?|weeks?)`,
+  `in (?:\\d{1,2}|${NUMBER_WORD}|a couple(?: of)?) (?:days?|weeks?)`,
   'in a week',
   'next week',
 );
@@ -78,15 +83,15 @@ const day = (isAlone: boolean) =>
   any(
     `(?:${BY}|due )?(?<near>${NEAR_DAY}|${DAYS_AHEAD})`,
     `${ON_OR_BY}?(?<date>${DATE})`,
-    `${ON_OR_BY}?(?<weekday>${any(`(?:this |next )?${isAlone ? FULL_WEEKDAY : WEEKDAY}`, `(?:this |next |(?<=\\b(?:on|by|due) ))${SHORT_WEEKDAY}`)})`,
+    `${ON_OR_BY}?(?<weekday>${any(NEXT_WEEKS_DAY, `(?:this |next )?${isAlone ? FULL_WEEKDAY : WEEKDAY}`, `(?:this |next |(?<=\\b(?:on|by|due) ))${SHORT_WEEKDAY}`)})`,
   );
 
 const PART = '(?<part>morning|afternoon|evening|night)';
 const AT = any('(?<!\\blook )at ', '@ ?');
 const AT_OR_BY = any(AT, BY, '(?:at )?(?:about|around) ');
-const HOUR_12 = `(?:1[0-2]|0?[1-9]|${NUMBER_WORD})`;
+export const HOUR_12 = `(?:1[0-2]|0?[1-9]|${NUMBER_WORD})`;
 const MINUTE = '[:.][0-5]\\d';
-const WITH_MERIDIEM = `${HOUR_12}(?:${MINUTE})? ?(?:[ap]\\.?m)`;
+export const WITH_MERIDIEM = `${HOUR_12}(?:${MINUTE})? ?(?:[ap]\\.?m)`;
 const HOUR_AND_MINUTE = any(
   '(?:[01]?\\d|2[0-3]):[0-5]\\d',
   'noon|midday|midnight',
@@ -103,8 +108,10 @@ const time = (isAlone: boolean) =>
 
 const SHAPES = [
   `in (?:about )?(?<duration>${DURATION})`,
-  `${day(false)}(?: ${PART})?,? ${time(false)}`,
+  `${day(false)}(?: (?:in the )?${PART})?,? ${time(false)}`,
+  `${day(false)},? ${time(false)} (?:in the|at) ${PART}`,
   `${time(false)},? ${day(false)}(?: ${PART})?`,
+  `${time(false)} (?:in the|at) ${PART},? ${day(false)}`,
   `(?:${BY})?(?<today>this) ${PART}(?: ${time(false)})?`,
   `${time(false)} (?:(?<today>this)|in the) ${PART}`,
   `${day(false)} (?:in the )?${PART}`,
@@ -114,57 +121,6 @@ const SHAPES = [
   (shape) => new RegExp(` ${shape}(?:,? (?:please|pls|or so))?[.!?]*$`, 'i'),
 );
 
-const endsWith = (...words: string[]) =>
-  new RegExp(`(?:^| )${any(...words)},?$`, 'i');
-
-/** "Slides for Monday": the time is what the task is about. */
-const PREPOSITION = endsWith(
-  'for|from|of|about|since|until|till|to|and|or|than|before|after|between|is|was|at|@',
-);
-/** "Every Monday", "Black Friday", "the 9am": a name or a habit. */
-const QUALIFIER = endsWith(
-  'the|a|an|my|our|your|every|each|other|last|this|next|that',
-  'black|good|cyber|easter|palm|ash|shrove|pancake|super|freaky|taco|ruby|blue',
-);
-/** "3/4 at 5pm", "2pm - 4pm": the time goes with a day or a range that was not read. */
-const UNREAD_DATE = endsWith(
-  `yesterday|daily|day|week|weekend|month|year|${FULL_WEEKDAY}s?|(?:\\d+|in) ${MONTH}|${MONTH} \\d+`,
-  '\\d+[/-]\\d+(?:[/-]\\d+)?|\\d+\\.\\d+\\.\\d+|\\d+(?:st|nd|rd|th)|\\d+(?::\\d\\d)? ?(?:[ap]m(?: [-–])?|[-–])',
-);
-
-/** "Run 5k in 30 minutes": the length is a pace. */
-const AMOUNT_OF_WORK = endsWith(
-  '\\d[\\d,.]* ?(?:k|km|miles?|laps|lengths|steps|reps|push-?ups|words|pages)',
-);
-const PAST_VERB = any(
-  '\\w\\w+[^e\\W]ed|agreed|used|did|was|were|had|got|went|came|saw|met|said|told|sent',
-  'bought|brought|broke|made|took|gave|left|lost|found|wrote|spoke|paid|spent',
-);
-/** "Fix what broke on Tuesday": the day is in a clause about the past. */
-const PAST_CLAUSE = new RegExp(
-  `\\b(?:what|who|which|that|i|we|you|he|she|they) ${PAST_VERB}\\b[^,;:–—-]*$`,
-  'i',
-);
-
-function belongsToTitle(
-  before: string,
-  phrase: string,
-  parts: PhraseParts,
-): boolean {
-  const hasDay =
-    parts.duration ?? parts.near ?? parts.date ?? parts.weekday ?? parts.today;
-  if (!hasDay && UNREAD_DATE.test(before)) return true;
-  if (parts.duration && AMOUNT_OF_WORK.test(before)) return true;
-  const isBareDay =
-    (parts.weekday ?? parts.date) &&
-    !parts.time &&
-    !/\b(?:by|due|next|this)\b/i.test(phrase);
-  if (isBareDay && PAST_CLAUSE.test(before)) return true;
-  if (/^(?:(?:in|at|on|by|due) |@)/i.test(phrase)) return false;
-  const isAdverb = parts.near !== undefined && phrase.startsWith(parts.near);
-  return PREPOSITION.test(before) || (!isAdverb && QUALIFIER.test(before));
-}
-
 export type PhraseParts = Partial<
   Record<
     'duration' | 'near' | 'date' | 'weekday' | 'today' | 'part' | 'time',
@@ -173,6 +129,9 @@ export type PhraseParts = Partial<
 >;
 
 export interface PhraseMatch {
+  /** The text in front of the phrase. */
+  before: string;
+  /** The same, less the punctuation that led into the phrase. */
   title: string;
   phrase: string;
   parts: PhraseParts;
@@ -190,9 +149,7 @@ export function matchPhrase(text: string): PhraseMatch | null {
 
   const before = padded.slice(1, longest.index);
   const title = before.replace(/[ ,;:–—-]+$/, '');
-  const phrase = longest[0].trim();
-  const parts = longest.groups ?? {};
-  return title && !belongsToTitle(before, phrase, parts)
-    ? { title, phrase, parts }
+  return title
+    ? { before, title, phrase: longest[0].trim(), parts: longest.groups ?? {} }
     : null;
 }

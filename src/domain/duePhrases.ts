@@ -1,6 +1,7 @@
 import { casual as chrono } from 'chrono-node/en';
 
 import { atTimeOfDay, calendarDaysBetween, dayStart } from './calendar';
+import { belongsToTitle } from './duePhraseDoubts';
 import {
   matchPhrase,
   PLAIN_SPELLINGS,
@@ -33,6 +34,7 @@ function respell(words: string): string {
   return words
     .toLowerCase()
     .replace(ODD_SPELLING, (odd) => PLAIN_SPELLINGS[odd] ?? odd)
+    .replace(/^next week,? (?:on )?(\w+)$|^(\w+),? next week$/, 'next $1$2')
     .replace('  ', ' ')
     .trim();
 }
@@ -76,6 +78,15 @@ function readDays(
   return weekday ? [day, dayStart(day, 7)] : [day];
 }
 
+/** The task is the meal itself, and not "Buy breakfast cereal". */
+const meal = (names: string) =>
+  new RegExp(
+    `(?:^|\\b(?:have|eat|make|cook|for|to) )(?:${names})(?:$| (?:with|at) )`,
+    'i',
+  );
+const MORNING_TASKS = [meal('breakfast'), /\b(?:wake|get) up\b/i];
+const EVENING_TASK = meal('dinner|supper|drinks');
+
 type TimeOfDay = [hours: number, minutes: number];
 
 /** The times of day that the phrase may mean, earliest first. Hours past 23 are in the night that follows. */
@@ -106,8 +117,13 @@ function readTimes(
     [(hours % 12) + 12, minutes],
   ];
   if (part) return [part === 'morning' ? am : pm];
-  if (/\b(wake|get up|breakfast)\b/i.test(title) && hours < 12) return [am];
-  if (/\b(dinner|supper|drinks)\b/i.test(title)) return [pm];
+  if (
+    hours >= 4 &&
+    hours < 12 &&
+    MORNING_TASKS.some((task) => task.test(title))
+  )
+    return [am];
+  if (EVENING_TASK.test(title)) return [pm];
   // Nobody means 5 in the morning by "at 5".
   return hours <= 6 ? [pm] : [am, pm];
 }
@@ -131,7 +147,7 @@ export function readDuePhrase(typed: string, now: Instant): DuePhrase | null {
     text &&
     text.length <= 2 * TITLE_LIMIT + LONGEST_PHRASE &&
     matchPhrase(text);
-  if (!match) return null;
+  if (!match || belongsToTitle(match)) return null;
   const due = readChoices(match, now).find((choice) => isAhead(choice, now));
   return due ? { title: match.title, phrase: match.phrase, due } : null;
 }
