@@ -44,3 +44,31 @@ test('an answered prompt hands focus back to the screen', async ({ app }) => {
   await app.button('Later').press('Enter');
   await expect(app.heading('Stats')).toBeFocused();
 });
+
+test('Undo waits for as long as it has focus', async ({ app, page }) => {
+  await app.start('Draft report');
+  await app.press('Done');
+  await app.button('Undo').focus();
+  await page.clock.runFor(20_000);
+  await expect(app.button('Undo')).toBeFocused();
+  await page.keyboard.press('Shift+Tab');
+  await page.clock.runFor(5000);
+  await expect(app.button('Undo')).toBeHidden();
+});
+
+test('B goes back once, even when another task was parked since', async ({
+  app,
+  page,
+}) => {
+  await app.start('First');
+  await app.switchTo('Second');
+  await app.pass(2);
+  await app.press('Done');
+  await app.start('Third');
+  await app.press('Undo');
+  await expect(app.button('Resume Second')).toBeVisible();
+  await page.keyboard.press('b');
+  await app.isOn('First');
+  await app.tab('Stats');
+  await expect(page.getByLabel('Interruptions: 2')).toBeVisible();
+});

@@ -1,6 +1,18 @@
 import { expect, LONG_TITLE, test } from './app.mjs';
 
 const SMALL_PHONE = { width: 320, height: 568 };
+const SIZES = [
+  [320, 568],
+  [360, 640],
+  [375, 667],
+  [390, 844],
+  [430, 932],
+  [667, 375],
+  [844, 390],
+  [768, 1024],
+  [1280, 720],
+  [1440, 900],
+];
 
 /** Whole, with no scrolling. */
 async function expectInView(app, names) {
@@ -42,12 +54,17 @@ test.describe('on a small phone', () => {
     await expectInView(app, ['Switch', 'Done', 'Pause', 'Start now']);
   });
 
-  test('Park and start stays above the keyboard', async ({ app, page }) => {
+  test('Park and start, and the first match, stay above the keyboard', async ({
+    app,
+    page,
+  }) => {
     await app.start('Draft report');
+    await app.switchTo('Call');
     await app.press('Switch');
     await page.setViewportSize({ width: 320, height: 300 });
     await expect(app.button('Park and start')).toBeInViewport({ ratio: 1 });
-    await expect(app.field('What came up?')).toBeFocused();
+    await page.keyboard.type('dra');
+    await expect(page.getByRole('option')).toBeInViewport({ ratio: 1 });
   });
 });
 
@@ -81,4 +98,28 @@ for (const viewport of [
       await expectInView(app, ['Switch', 'Go back', 'Start now']);
     },
   );
+}
+
+for (const textScale of [1, 2]) {
+  for (const [title, note] of [
+    ['Draft report', ''],
+    ['Draft report', 'Next: the costs table, then ask about the totals'],
+    [LONG_TITLE, LONG_TITLE],
+  ]) {
+    test.extend({ textScale, permission: 'denied' })(
+      `Go back is in view at any size, with ${100 * textScale}% text and a note of ${note.length}`,
+      async ({ app, page }) => {
+        await app.start(title);
+        await app.switchTo('Reply to landlord', note);
+        await app.pass(2);
+        for (const [width, height] of SIZES) {
+          await page.setViewportSize({ width, height });
+          await expect(
+            app.button('Go back'),
+            `${width}×${height}`,
+          ).toBeInViewport({ ratio: 0.95 });
+        }
+      },
+    );
+  }
 }

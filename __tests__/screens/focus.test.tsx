@@ -135,6 +135,7 @@ test('"Still want this?" comes after 7 days, and again 7 days after Keep', async
   expect(screen.queryByText('Still want this?')).toBeNull();
   await pass(device, SECOND);
   await press('Keep');
+  expect(screen.queryByText('Go back to this?')).toBeNull();
   await pass(device, 6 * DAY);
   expect(screen.queryByText('Still want this?')).toBeNull();
   await pass(device, DAY);

@@ -153,6 +153,9 @@ test('backlog tasks of one name are offered once, by the soonest', async () => {
   ]);
   await type(FOCUS_FIELD, 'st');
   expect(offered()).toEqual(['Stretch, backlog', 'Study, backlog']);
+  await start('Draft report');
+  await press('Switch');
+  expect(offered()).toHaveLength(2);
 });
 
 test('a finish that was undone is not suggested', async () => {

@@ -22,7 +22,7 @@ const WATCHER = [
 
 export const MAIN_WINDOW = 'Task Switching Timer';
 export const POPOVER = 'New task';
-export const HOME = process.env.TEST_HOME;
+const HOME = process.env.TEST_HOME;
 
 const children = [];
 export const run = (command, ...args) =>

@@ -13,11 +13,17 @@ import { Notices } from './notices/Notices';
 
 interface Props {
   name: 'Focus' | 'Backlog' | 'Stats' | 'Settings';
+  /** The nudge is in view among the children, so it is not asked at the foot. */
+  showsNudge?: boolean;
   children?: ReactNode;
 }
 
 /** The frame of each tab. Notices take their own room at the foot, so they cover no control. */
-export function Screen({ name, children }: Props): ReactNode {
+export function Screen({
+  name,
+  showsNudge = false,
+  children,
+}: Props): ReactNode {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isWide = useIsWide();
   const isFocus = name === 'Focus';
@@ -43,7 +49,7 @@ export function Screen({ name, children }: Props): ReactNode {
           <HeaderChip isOnFocus={isFocus} />
         </View>
         <View style={layout.fill}>{children}</View>
-        <Notices isOnFocus={isFocus} />
+        <Notices showsNudge={showsNudge} />
       </KeyboardAvoidingView>
     </Backdrop>
   );

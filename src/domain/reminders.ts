@@ -44,9 +44,9 @@ export function openNudge({
 /** The parked task to say "Go back to this?" about, from when the minute is up until "Still want this?" takes over. */
 export function nudgedTask(workspace: Workspace, now: Instant): Task | null {
   const nudge = openNudge(workspace);
-  return nudge && nudge.fireAt <= now && !isLongParked(nudge.task, now)
-    ? nudge.task
-    : null;
+  if (!nudge || nudge.fireAt > now) return null;
+  const { task } = nudge;
+  return task.keptAt !== null || isLongParked(task, now) ? null : task;
 }
 
 export const dismissNudge: Rule = ({ lastSwitch }) =>

@@ -12,6 +12,7 @@ import type { Workspace } from './workspace';
 
 const MOST_SUGGESTIONS = 4;
 const MOST_NEXT_THINGS = 3;
+const MOST_BACKLOG_PICKS = 5;
 
 export type Suggestion = Task | FinishedTitle;
 
@@ -81,6 +82,11 @@ export function nextThings(
     (_, key) => !queued.has(key),
   );
   return [...dueToday, ...recent];
+}
+
+/** For the Switch sheet, before anything is typed. */
+export function backlogPicks(backlog: Task[]): Task[] {
+  return firstDistinct(backlog, MOST_BACKLOG_PICKS);
 }
 
 /** Says beforehand that Enter will pick up a task that the user already has. */

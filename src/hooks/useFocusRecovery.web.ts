@@ -35,6 +35,8 @@ export function useFocusRecovery(): void {
         ? neighbour
         : all('[data-landing]').at(-1);
       next?.focus({ preventScroll: true });
+      if (next?.matches(':focus-visible'))
+        next.scrollIntoView({ block: 'nearest' });
     });
 
     observer.observe(document.body, { subtree: true, childList: true });

@@ -4,6 +4,8 @@ import { size } from '../theme/metrics';
 import { useTextScale } from './useTextScale';
 
 /** A small phone, or a larger screen with large text. */
-export function useIsCramped(): boolean {
-  return useWindowDimensions().width / useTextScale() < size.crampedWindow;
+export function useIsCramped(
+  neededWidth: number = size.crampedWindow,
+): boolean {
+  return useWindowDimensions().width / useTextScale() < neededWidth;
 }

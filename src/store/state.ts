@@ -28,6 +28,8 @@ export interface AppState {
   message: { text: string; isProblem: boolean } | null;
   /** Oldest first. */
   undoables: Undoable[];
+  /** Undo has the keyboard's focus, so it waits. */
+  isUndoHeld: boolean;
   /** The parked task that Focus offers after Done. */
   offeredId: string | null;
   /** The backlog task whose due prompt is on screen. */
@@ -67,6 +69,7 @@ export function createAppStore(): AppStore {
     permission: 'undetermined',
     remindersBlocked: false,
     message: null,
+    isUndoHeld: false,
     destination: null,
   }));
 }

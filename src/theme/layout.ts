@@ -27,8 +27,6 @@ export const layout = StyleSheet.create({
   },
   /** Shares a wrapping row equally, or takes a line of its own when text is large. */
   share: { flexGrow: 1, minWidth: '45%' },
-  /** Text that gives way to the buttons beside it. */
-  rowText: { flexGrow: 1, flexShrink: 1, flexBasis: size.rowText },
   rowEnd: { marginLeft: 'auto', justifyContent: 'flex-end', flexShrink: 1 },
   centredText: { textAlign: 'center' },
   /** Out of sight, but read by screen readers. */

@@ -21,6 +21,17 @@ export const AXIS_TEXT_SIZE = 11;
 
 export const lineHeight = { body: 22, small: 20 } as const;
 
+/** A generous mean for one character of body text. */
+const CHARACTER_WIDTH = 9;
+
+/** For laying out without measuring. Ideographs and emoji take two characters' room. */
+export function textWidth(text: string): number {
+  return (
+    (text.length + (text.match(/[\u2e80-\ud7ff]/g)?.length ?? 0)) *
+    CHARACTER_WIDTH
+  );
+}
+
 /** Tab labels and screen names grow only so far, or they would not fit side by side. */
 export const CHROME_MOST_SCALE = 1.2;
 

@@ -57,6 +57,7 @@ export function Field(props: FieldProps): ReactNode {
   } = props;
   const input = useRef<TextInput>(null);
   const [isFocused, setFocused] = useState(false);
+  const [openedWith] = useState(value);
 
   // A page puts the caret before text that is already there. Phones put it after.
   useEffect(() => {
@@ -108,7 +109,10 @@ export function Field(props: FieldProps): ReactNode {
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         autoFocus={Boolean(focusOn)}
-        selectTextOnFocus={selectsOnFocus}
+        // Android selects at the first layout with focus, which can come in mid-typing.
+        selectTextOnFocus={
+          selectsOnFocus && value !== '' && value === openedWith
+        }
         multiline
         submitBehavior="submit"
         enterKeyHint="go"

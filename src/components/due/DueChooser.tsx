@@ -24,6 +24,8 @@ import { Text } from '../../ui/Text';
 import { DuePicker, PICKS_ON_OPEN } from './DuePicker';
 
 const PICK_LABEL = 'Pick a time';
+/** The narrowest window with room for that label beside a chosen time. */
+const WIDTH_WITH_LABEL = 390;
 
 interface Props {
   due: DueChoice | null;
@@ -36,7 +38,7 @@ interface Props {
 export function DueChooser({ due, isStored, onChange }: Props): ReactNode {
   const { limitation } = useRuntime().services.reminders;
   const now = useMinute();
-  const isCramped = useIsCramped();
+  const isCramped = useIsCramped(WIDTH_WITH_LABEL);
   const [pickerStart, setPickerStart] = useState<Instant | null>(null);
   const dueAt = due && resolveDue(due, now);
   const hasPassed = due !== null && !isAhead(due, now);

@@ -6,22 +6,23 @@ import {
   View,
 } from 'react-native';
 
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { layout } from '../../theme/layout';
 import { size } from '../../theme/metrics';
 import { MessageToast } from './MessageToast';
 import { Question } from './Question';
 import { UndoToast } from './UndoToast';
 
-export function Notices({ isOnFocus }: { isOnFocus: boolean }): ReactNode {
-  // A small phone browser's keyboard leaves room only for the field, so a question waits for it to go.
+export function Notices({ showsNudge }: { showsNudge: boolean }): ReactNode {
+  // A small phone's keyboard leaves room only for the field, so a question waits for it to go.
   const { width, height } = useWindowDimensions();
-  const hasRoom = Math.max(width, height) >= size.dialog;
+  const hasRoom = Math.max(width, height - useKeyboardHeight()) >= size.dialog;
   return (
     <ScrollView style={styles.notices} keyboardShouldPersistTaps="handled">
       <View aria-live="polite" style={layout.column}>
         <MessageToast />
         <UndoToast />
-        {hasRoom && <Question isOnFocus={isOnFocus} />}
+        {hasRoom && <Question showsNudge={showsNudge} />}
       </View>
     </ScrollView>
   );

@@ -9,8 +9,8 @@ import { DuePrompt } from './DuePrompt';
 import { NudgeAnswers } from './NudgeAnswers';
 import { Prompt } from './Prompt';
 
-/** The one question that most needs an answer. On Focus, the nudge is in the parked row instead. */
-export function Question({ isOnFocus }: { isOnFocus: boolean }): ReactNode {
+/** The one question that most needs an answer. */
+export function Question({ showsNudge }: { showsNudge: boolean }): ReactNode {
   const { keepLongSession, trimLongSession } = useActions();
   const current = useAppState(({ workspace }) => workspace.current);
   const { isForgotten, due } = useQuestions();
@@ -35,7 +35,7 @@ export function Question({ isOnFocus }: { isOnFocus: boolean }): ReactNode {
         dueTaskIds={due.map(({ task }) => task.id)}
       />
     );
-  if (!nudged || isOnFocus) return null;
+  if (!nudged || showsNudge) return null;
   return (
     <Prompt
       question={REMINDER_WORDS.return.title}

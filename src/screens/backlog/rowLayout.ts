@@ -1,10 +1,8 @@
 import type { Task } from '../../domain/records';
 import { size, space } from '../../theme/metrics';
-import { lineHeight } from '../../theme/typography';
+import { lineHeight, textWidth } from '../../theme/typography';
 
 const MOST_TITLE_LINES = 4;
-/** A generous mean for one character of a title. */
-const CHARACTER_WIDTH = 9;
 /** What a wrapped line leaves empty at its end. */
 const WRAP_WASTE = 1.25;
 const DUE_LABEL_WIDTH = 180;
@@ -19,14 +17,6 @@ export interface ListLayout {
   items: Item[];
   /** There is too little room for the buttons beside the text, so they go below. */
   isStacked: boolean;
-}
-
-/** Ideographs and emoji take two characters' room. */
-function titleWidth(title: string): number {
-  return (
-    (title.length + (title.match(/[\u2e80-\ud7ff]/g)?.length ?? 0)) *
-    CHARACTER_WIDTH
-  );
 }
 
 /**
@@ -50,11 +40,11 @@ export function layOut(
     size.target -
     space.sm;
   const isStacked = beside < size.rowText * textScale;
-  const textWidth = isStacked ? inner - space.md : beside;
+  const wordsWidth = isStacked ? inner - space.md : beside;
   const linesFor = (width: number, room: number) =>
     Math.ceil((width * textScale) / room);
   const linesForTitle = (width: number) => {
-    const room = textWidth - size.iconLarge;
+    const room = wordsWidth - size.iconLarge;
     return linesFor(width, room) <= 1
       ? 1
       : Math.min(MOST_TITLE_LINES, linesFor(width * WRAP_WASTE, room));
@@ -64,7 +54,7 @@ export function layOut(
     lineHeight.small * textScale + space.md,
   );
   const dueHeight =
-    linesFor(DUE_LABEL_WIDTH, textWidth) * lineHeight.small * textScale;
+    linesFor(DUE_LABEL_WIDTH, wordsWidth) * lineHeight.small * textScale;
 
   const items: Item[] = [];
   let offset = 0;
@@ -79,7 +69,7 @@ export function layOut(
       section = label;
     }
 
-    const titleLines = linesForTitle(titleWidth(task.title));
+    const titleLines = linesForTitle(textWidth(task.title));
     const words = Math.max(
       size.target,
       titleLines * lineHeight.body * textScale +

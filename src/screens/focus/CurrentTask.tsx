@@ -19,14 +19,14 @@ const TIGHT_TITLE_LINES = 3;
 
 interface Props {
   task: Task;
-  ringDiameter: number | null;
+  isTight: boolean;
+  timerWidth: number;
 }
 
-export function CurrentTask({ task, ringDiameter }: Props): ReactNode {
+export function CurrentTask({ task, isTight, timerWidth }: Props): ReactNode {
   const navigation = useNavigation();
   const { finish, pause, continueTimer } = useActions();
   const isPaused = task.status === 'paused';
-  const isTight = ringDiameter === null;
   const isLong = task.title.length * useTextScale() ** 2 > LONG_TITLE;
   const edit = () => navigation.navigate('TaskEdit', { taskId: task.id });
 
@@ -62,7 +62,7 @@ export function CurrentTask({ task, ringDiameter }: Props): ReactNode {
             {task.note}
           </Text>
         )}
-        <Timer diameter={ringDiameter} isPaused={isPaused} />
+        <Timer width={timerWidth} isTight={isTight} isPaused={isPaused} />
       </View>
       <Button
         label="Switch"

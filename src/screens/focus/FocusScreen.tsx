@@ -14,7 +14,7 @@ import { ParkedRow } from './ParkedRow';
 import { RemindersBanner } from './RemindersBanner';
 import { ResumeOffer } from './ResumeOffer';
 import { StartForm } from './StartForm';
-import { useRingDiameter } from './useRingDiameter';
+import { useFocusFit } from './useFocusFit';
 
 export function FocusScreen(): ReactNode {
   const isReady = useAppState(({ phase }) => phase.name === 'ready');
@@ -23,8 +23,7 @@ export function FocusScreen(): ReactNode {
   const offeredId = useAppState((state) => state.offeredId);
   const [hadCurrentTask] = useDraft('hadCurrentTask');
   const nudged = useNudgedTask();
-  const ringDiameter = useRingDiameter();
-  const isTight = current !== null && ringDiameter === null;
+  const { isTight, timerWidth, fitsNudge } = useFocusFit();
 
   const offered = current
     ? undefined
@@ -32,11 +31,13 @@ export function FocusScreen(): ReactNode {
   const tray = offered ? parked.filter((task) => task !== offered) : parked;
   const hasTray = isReady && (tray.length > 0 || !offered);
 
-  // A task resumed from far down the tray would leave its timer out of sight.
+  const showsNudge = nudged === offered || (fitsNudge && nudged === tray[0]);
+
+  // What takes the top of the screen would otherwise be left scrolled out of sight.
   const list = useRef<FlatList<Task>>(null);
   useEffect(
     () => list.current?.scrollToOffset({ offset: 0, animated: false }),
-    [current?.id],
+    [current?.id, offered?.id],
   );
 
   const top = (
@@ -44,7 +45,7 @@ export function FocusScreen(): ReactNode {
       <RemindersBanner />
       {offered && <ResumeOffer task={offered} isNudged={offered === nudged} />}
       {current ? (
-        <CurrentTask task={current} ringDiameter={ringDiameter} />
+        <CurrentTask task={current} isTight={isTight} timerWidth={timerWidth} />
       ) : (
         <StartForm
           isSecondary={Boolean(offered)}
@@ -65,7 +66,7 @@ export function FocusScreen(): ReactNode {
   );
 
   return (
-    <Screen name="Focus">
+    <Screen name="Focus" showsNudge={showsNudge}>
       <FlatList
         ref={list}
         data={tray}
@@ -73,8 +74,8 @@ export function FocusScreen(): ReactNode {
         renderItem={({ item }) => (
           <ParkedRow
             task={item}
-            isLatest={item === parked[0]}
-            isNudged={item === nudged}
+            hasShortcut={item === (nudged ?? parked[0])}
+            isNudged={showsNudge && item === nudged}
           />
         )}
         ListHeaderComponent={top}

@@ -5,10 +5,11 @@ import { NudgeAnswers } from '../../components/notices/NudgeAnswers';
 import { isLongParked } from '../../domain/editing';
 import type { Task } from '../../domain/records';
 import { useClock } from '../../hooks/useClock';
+import { useTextScale } from '../../hooks/useTextScale';
 import { REMINDER_WORDS } from '../../services/reminders/notice';
 import { useActions } from '../../store/context';
 import { layout } from '../../theme/layout';
-import { space } from '../../theme/metrics';
+import { size, space } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
@@ -16,17 +17,18 @@ import { ParkedSummary } from './ParkedSummary';
 
 interface Props {
   task: Task;
-  isLatest: boolean;
+  hasShortcut: boolean;
   isNudged: boolean;
 }
 
 export const ParkedRow = memo(function ParkedRow({
   task,
-  isLatest,
+  hasShortcut,
   isNudged,
 }: Props) {
   const { pickUp, keepParked, remove } = useActions();
   const isOld = useClock((now) => isLongParked(task, now));
+  const leastWidth = size.rowText * useTextScale();
   return (
     <Card isLit={isNudged} style={styles.row}>
       <Text variant="small" tone="running" aria-live="polite">
@@ -36,7 +38,10 @@ export const ParkedRow = memo(function ParkedRow({
         <ParkedSummary
           task={task}
           hidesFacts={isNudged}
-          style={isNudged || isOld ? layout.grow : layout.rowText}
+          style={[
+            layout.grow,
+            !isNudged && !isOld && { flexBasis: leastWidth },
+          ]}
         />
         <View style={[layout.wrappingRow, layout.rowEnd]}>
           {isOld && (
@@ -60,7 +65,7 @@ export const ParkedRow = memo(function ParkedRow({
               label="Resume"
               aria-label={`Resume ${task.title}`}
               kind="outline"
-              shortcut={isLatest ? 'B' : undefined}
+              shortcut={hasShortcut ? 'B' : undefined}
               onPress={() => pickUp(task.id)}
             />
           )}

@@ -64,41 +64,32 @@ function Caption(): ReactNode {
 }
 
 interface Props {
-  /** Null puts a small ring beside the digits. */
-  diameter: number | null;
+  width: number;
+  /** Puts a small ring beside the digits. */
+  isTight: boolean;
   isPaused: boolean;
 }
 
-export function Timer({ diameter, isPaused }: Props): ReactNode {
-  if (diameter === null) {
+export function Timer({ width, isTight, isPaused }: Props): ReactNode {
+  if (isTight) {
     return (
       <View style={[layout.row, styles.centred, styles.beside]}>
         <Arc diameter={size.control} isPaused={isPaused} />
         <View style={styles.centred}>
-          <Digits
-            width={size.ringSmallest}
-            fit={FIT_BESIDE}
-            isPaused={isPaused}
-          />
+          <Digits width={width} fit={FIT_BESIDE} isPaused={isPaused} />
           <Caption />
         </View>
       </View>
     );
   }
   return (
-    <View
-      style={[
-        styles.centred,
-        styles.ring,
-        { width: diameter, height: diameter },
-      ]}
-    >
+    <View style={[styles.centred, styles.ring, { width, height: width }]}>
       <Arc
-        diameter={diameter}
+        diameter={width}
         isPaused={isPaused}
         style={StyleSheet.absoluteFill}
       />
-      <Digits width={diameter} fit={FIT_WITHIN} isPaused={isPaused} />
+      <Digits width={width} fit={FIT_WITHIN} isPaused={isPaused} />
       <Caption />
     </View>
   );

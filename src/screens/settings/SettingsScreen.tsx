@@ -35,6 +35,7 @@ export function SettingsScreen(): ReactNode {
           keyboardShouldPersistTaps="handled"
         >
           <SectionLabel style={styles.section}>Reminders</SectionLabel>
+          <PermissionCard />
           <Card>
             <ToggleRow
               toggle="returnRemindersOn"
@@ -54,7 +55,6 @@ export function SettingsScreen(): ReactNode {
               />
             )}
           </Card>
-          <PermissionCard />
           <SectionLabel style={styles.section}>Your data</SectionLabel>
           <Text variant="small" tone="textSecondary">
             Everything stays on this device.

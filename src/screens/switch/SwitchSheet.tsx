@@ -1,5 +1,4 @@
 import { useMemo, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { ENTRY_WORDS } from '../../components/entryWords';
 import { Sheet } from '../../components/Sheet';
@@ -7,18 +6,14 @@ import { SuggestionList } from '../../components/SuggestionList';
 import { TitleField } from '../../components/TitleField';
 import { WillWait } from '../../components/WillWait';
 import type { Task } from '../../domain/records';
+import { backlogPicks } from '../../domain/suggestions';
 import { checkNote } from '../../domain/titles';
-import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useSheetTask } from '../../hooks/useSheetTask';
 import { useTaskEntry } from '../../hooks/useTaskEntry';
-import { useTextScale } from '../../hooks/useTextScale';
 import { useAppState, useDraft } from '../../store/context';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
-
-const MOST_PICKS = 5;
-/** With less than this above the keyboard, the note would push the main button out of sight. */
-const HEIGHT_WITH_NOTE = 360;
+import { useIsShort } from './useIsShort';
 
 function SwitchForm({
   leaving,
@@ -28,7 +23,7 @@ function SwitchForm({
   close: () => void;
 }): ReactNode {
   const backlog = useAppState(({ workspace }) => workspace.backlog);
-  const whenEmpty = useMemo(() => backlog.slice(0, MOST_PICKS), [backlog]);
+  const whenEmpty = useMemo(() => backlogPicks(backlog), [backlog]);
   const [noteDraft, setNoteDraft] = useDraft('note');
   const about = `${leaving.id} ${leaving.accumulatedMs}`;
   const note =
@@ -40,10 +35,13 @@ function SwitchForm({
     onDone: close,
   });
   const noteCheck = checkNote(note);
-  const unlisted = backlog.length - whenEmpty.length;
+  const hasMore = backlog.length > whenEmpty.length;
 
-  const room = useWindowDimensions().height - useKeyboardHeight();
-  const isShort = room / useTextScale() < HEIGHT_WITH_NOTE;
+  const isShort = useIsShort();
+  const areMatchesFirst = isShort && list.typed !== '';
+  const suggestions = (
+    <SuggestionList {...list} emptyLabel="Pick from backlog" />
+  );
   const confirm = (
     <Button
       label={ENTRY_WORDS.switch.confirm}
@@ -69,6 +67,7 @@ function SwitchForm({
         selectsOnFocus
       />
       {isShort && confirm}
+      {areMatchesFirst && suggestions}
       <WillWait title={leaving.title} typed={text} />
       <TitleField
         label="Where did you leave off? (optional)"
@@ -84,12 +83,11 @@ function SwitchForm({
         disabled={!isValid}
         onPress={saveForLater}
       />
-      <SuggestionList {...list} emptyLabel="Pick from backlog" />
-      {!text && unlisted > 0 && (
-        <Text
-          variant="small"
-          tone="textSecondary"
-        >{`Type to find the other ${unlisted}.`}</Text>
+      {!areMatchesFirst && suggestions}
+      {!text && hasMore && (
+        <Text variant="small" tone="textSecondary">
+          Type to find the others.
+        </Text>
       )}
     </Sheet>
   );

@@ -8,6 +8,7 @@ export interface ClosingActions {
   remove(taskId: string): Promise<boolean>;
   /** Brings back the task closed last. The one before it is then on offer. */
   undo(): Promise<void>;
+  holdUndo(isHeld: boolean): void;
 }
 
 export function createClosingActions({
@@ -49,6 +50,8 @@ export function createClosingActions({
   return {
     finish: (taskId) => close(taskId, 'done'),
     remove: (taskId) => close(taskId, 'deleted'),
+
+    holdUndo: (isUndoHeld) => store.setState({ isUndoHeld }),
 
     async undo() {
       const latest = store.getState().undoables.at(-1);
