@@ -47,6 +47,12 @@ test.describe('on a small phone', () => {
     ]);
   });
 
+  test('the banner leads straight to the permission', async ({ app, page }) => {
+    await awaitNudge(app);
+    await app.press('Reminders are off');
+    await expect(page.getByText('Not allowed')).toBeInViewport({ ratio: 1 });
+  });
+
   test('a due prompt leaves the timer its buttons', async ({ app }) => {
     await app.start('Draft report');
     await addDueSoon(app);

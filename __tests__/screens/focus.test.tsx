@@ -239,3 +239,20 @@ test('a task parked for over a week is offered, but no longer nudged', async () 
   await press('Done');
   expect(screen.getByText('Pick this back up?')).toBeOnTheScreen();
 });
+
+test('the Switch field asks the phone to select only a name left from before', async () => {
+  const selects = () =>
+    screen.getByLabelText('What came up?').props.selectTextOnFocus;
+  await press('Switch');
+  await type('What came up?', 'Call');
+  expect(selects()).toBe(false);
+  await andSettle(() =>
+    fireEvent.press(
+      screen.getByTestId('scrim', { includeHiddenElements: true }),
+    ),
+  );
+  await press('Switch');
+  expect(selects()).toBe(true);
+  await type('What came up?', 'E');
+  expect(selects()).toBe(false);
+});
