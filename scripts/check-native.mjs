@@ -46,10 +46,17 @@ const info = read(`${APP}/Info.plist`);
 assert.match(info, /NSSupportsLiveActivities<\/key>\s*<true\/>/);
 assert.match(info, /<string>taskswitch<\/string>/);
 assert.doesNotMatch(info, /UIBackgroundModes/);
-assert.doesNotMatch(
-  read(`${APP}/TaskSwitchingTimer.entitlements`),
-  /aps-environment/,
-);
+
+// Built with the iOS 27 SDK, an app with no scene stops at launch.
+assert.match(info, /UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
+const appDelegate = read(`${APP}/AppDelegate.swift`);
+assert.match(appDelegate, /ExpoReactNativeFactoryProvider/);
+assert.doesNotMatch(appDelegate, /startReactNative/);
+assert.match(appDelegate, /RCTLinkingManager\.application\(app, open: url/);
+
+const entitlements = () => read(`${APP}/TaskSwitchingTimer.entitlements`);
+assert.doesNotMatch(entitlements(), /aps-environment/);
+assert.match(entitlements(), /time-sensitive<\/key>\s*<true\/>/);
 assert.match(
   read(`${APP}.xcodeproj/project.pbxproj`),
   /com\.apple\.product-type\.app-extension/,
@@ -75,6 +82,11 @@ const linked = execFileSync(
   { encoding: 'utf8' },
 );
 assert.match(linked, /BackupExclusionModule/);
+assert.match(linked, /AnswerJournalModule/);
+assert.match(linked, /AnswerJournalSubscriber/);
+
+expo(['prebuild', folder, '--no-install', '-p', 'ios'], { APPLE_TEAM: 'free' });
+assert.doesNotMatch(entitlements(), /time-sensitive/);
 
 rmSync(folder, { recursive: true });
 console.log('Both native projects declare what they should.');
