@@ -1,155 +1,221 @@
-import * as Notifications from 'expo-notifications';
-import { defineTask } from 'expo-task-manager';
+import { Linking } from 'react-native';
 
-import { createPhoneReminders } from '../../src/services/reminders/phone';
+import { HOUR, MINUTE } from '../../src/domain/durations';
+import { liveActivityState } from '../../src/domain/liveActivity';
 import { settle } from '../support/device';
+import { library, system } from '../support/expoNotifications';
+import { launchedPhone } from '../support/phone';
 
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('../../src/services/reminders/whileClosed', () =>
-  jest.requireActual('../../src/services/reminders/whileClosed.android'),
-);
-jest.mock('expo-notifications', () => {
-  const calls =
-    `getNotificationChannelAsync setNotificationHandler setNotificationChannelAsync setNotificationCategoryAsync getPermissionsAsync
-    requestPermissionsAsync scheduleNotificationAsync cancelScheduledNotificationAsync dismissNotificationAsync
-    getAllScheduledNotificationsAsync getPresentedNotificationsAsync addNotificationResponseReceivedListener
-    getLastNotificationResponse clearLastNotificationResponse registerTaskAsync`.split(
-      /\s+/,
-    );
-  return {
-    ...Object.fromEntries(calls.map((name) => [name, jest.fn()])),
-    ...jest.requireActual('expo-notifications/build/Notifications.types'),
-    ...jest.requireActual(
-      'expo-notifications/build/NotificationChannelManager.types',
-    ),
-  };
-});
+const contents = (requests) =>
+  [...requests.values()].map(({ content }) => content);
+const reminders = (requests) =>
+  contents(requests).filter(({ sticky }) => !sticky);
+const ongoing = () => contents(system.shown).find(({ sticky }) => sticky);
 
-const response = (identifier, actionIdentifier) => ({
-  actionIdentifier,
-  notification: { request: { identifier } },
-});
+async function comeBack() {
+  globalThis.setAppState('active');
+  await settle();
+}
 
-let reminders;
-beforeEach(() => {
-  Object.values(Notifications)
-    .filter(jest.isMockFunction)
-    .forEach((call) => call.mockReset());
-  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
-  Notifications.registerTaskAsync.mockResolvedValue(null);
-  reminders = createPhoneReminders();
-});
+let phone;
+async function switchAndAdd() {
+  await phone.act('start', 'Draft report');
+  await phone.act('start', 'Call', 'Page two');
+  await phone.act('add', 'Taxes', { inMs: HOUR + 1 });
+}
 
-test('a nudge has its words, its actions and a time that is never early', async () => {
-  expect(
-    await reminders.scheduleReturn(
-      'Draft report',
-      60_001,
-      'return.1',
-      'Page two',
-    ),
-  ).toBe('return.1');
-  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
-    identifier: 'return.1',
-    content: {
-      title: 'Go back to this?',
-      body: 'Draft report',
-      subtitle: 'Page two',
-      categoryIdentifier: 'return',
-      sound: true,
-    },
-    trigger: { type: 'date', date: 61_000, channelId: 'reminders' },
+describe.each(['ios', 'android'])('on %s', (os) => {
+  beforeEach(async () => {
+    phone = await launchedPhone(os);
+    await switchAndAdd();
   });
-  const buttons = Notifications.setNotificationCategoryAsync.mock.calls.map(
-    ([id, actions]) => [
-      id,
-      ...actions.map(({ buttonTitle, options }) => [
-        buttonTitle,
-        options.opensAppToForeground,
-      ]),
-    ],
+
+  test('a nudge has its words, its note where there is room, and gets through Focus modes', () => {
+    expect(reminders(system.pending)[0]).toEqual({
+      title: 'Go back to this?',
+      ...(os === 'ios'
+        ? { body: 'Draft report', subtitle: 'Page two' }
+        : { body: 'Draft report\nPage two' }),
+      categoryIdentifier: 'return',
+      interruptionLevel: 'timeSensitive',
+      sound: true,
+    });
+    expect(
+      system.categories.get('return').map(({ buttonTitle }) => buttonTitle),
+    ).toEqual(['Go back', 'Later']);
+  });
+
+  test('a reminder is never early, and shows while the app is open', async () => {
+    const request = [...system.pending.values()].at(-1);
+    expect(request.trigger.date).toBe(Date.now() + HOUR + 1000);
+    expect(await system.handler.handleNotification({ request })).toMatchObject({
+      shouldShowBanner: true,
+      shouldPlaySound: true,
+    });
+  });
+
+  test.each([
+    ['Draft report', 'Go back', { current: { title: 'Draft report' } }, 2],
+    ['Draft report', 'Later', { lastSwitch: { nudgeDismissed: true } }, 1],
+    ['Draft report', undefined, { current: { title: 'Call' } }, 1],
+    ['Taxes', 'Start now', { current: { title: 'Taxes' } }, 2],
+    ['Taxes', 'Later', { backlog: [{ dueSeen: true }] }, 1],
+    ['Taxes', undefined, { current: { title: 'Call' } }, 1],
+  ])(
+    'with the app killed, %s: %s acts once',
+    async (title, label, workspace, switches) => {
+      phone.kill();
+      await phone.wait(2 * HOUR);
+      await phone.press(title, label);
+      await phone.relaunch();
+      await phone.relaunch();
+      expect(phone.state().workspace).toMatchObject(workspace);
+      expect(phone.rows('switches')).toHaveLength(switches);
+      expect(phone.state().destination).toBeNull();
+      expect(JSON.stringify(reminders(system.shown))).not.toContain(title);
+    },
   );
-  expect(buttons).toEqual([
-    ['return', ['Go back', true], ['Later', false]],
-    ['due', ['Start now', true], ['Later', false]],
-  ]);
+
+  test.each([
+    [
+      'an edit',
+      () => phone.act('edit', phone.task('Taxes').id, { due: null }),
+      ['Go back to this?'],
+    ],
+    [
+      'a toggle',
+      () => phone.act('setToggle', 'returnRemindersOn', false),
+      ['Ready for this?'],
+    ],
+    ['Delete all data', () => phone.act('deleteAllData'), []],
+  ])('%s cancels what an earlier run scheduled', async (_, act, left) => {
+    await phone.relaunch();
+    await act();
+    expect(reminders(system.pending).map(({ title }) => title)).toEqual(left);
+  });
+
+  test('a notification that is not a reminder is left alone', async () => {
+    system.shown.set('other', { identifier: 'other', content: {} });
+    await phone.act('deleteAllData');
+    await phone.relaunch();
+    expect([...system.shown.keys()]).toEqual(['other']);
+  });
 });
 
-test('reminders show while the app is open', async () => {
-  const [{ handleNotification }] =
-    Notifications.setNotificationHandler.mock.lastCall;
-  expect(await handleNotification()).toMatchObject({ shouldShowBanner: true });
+describe('on Android', () => {
+  beforeEach(async () => {
+    phone = await launchedPhone('android');
+  });
+
+  test('permission is asked once there is a channel, and a refusal is still one at the next launch', async () => {
+    system.permission = { granted: false, canAskAgain: true };
+    await phone.act('start', 'Draft report');
+    expect([phone.state().permission, ongoing()]).toEqual([
+      'undetermined',
+      undefined,
+    ]);
+    await phone.act('start', 'Call');
+    expect([phone.state().permission, ongoing().title]).toEqual([
+      'granted',
+      'Call',
+    ]);
+
+    system.permission = { granted: false, canAskAgain: true };
+    await phone.relaunch();
+    expect(phone.state().permission).toBe('denied');
+  });
+
+  test('a blocked Reminders channel is not "Allowed"', async () => {
+    await switchAndAdd();
+    system.channels.get('reminders').importance =
+      library.AndroidImportance.NONE;
+    await comeBack();
+    expect(phone.state()).toMatchObject({
+      permission: 'denied',
+      remindersBlocked: true,
+    });
+  });
+
+  test('a link that recreates the activity is followed, once', async () => {
+    await switchAndAdd();
+    const { parked } = liveActivityState(phone.state().workspace, Date.now());
+    Linking.getInitialURL.mockResolvedValue(parked.link);
+    await comeBack();
+    expect(phone.task('Draft report').status).toBe('active');
+    phone.runtime.store.setState({ destination: null });
+    await comeBack();
+    expect(phone.state().destination).toBeNull();
+  });
+
+  test('a database that the system closed is opened again', async () => {
+    await phone.act('start', 'Draft report');
+    phone.closeConnections();
+    expect(await phone.act('start', 'Call')).toBe(true);
+    expect(phone.rows('switches')).toHaveLength(1);
+  });
+
+  test('the current task shows silently, and a tap opens Focus and leaves it there', async () => {
+    await switchAndAdd();
+    expect(ongoing()).toMatchObject({
+      title: 'Call',
+      body: expect.stringMatching(/^Running since 14.00/),
+      sound: false,
+    });
+    const request = system.shown.get('current-task');
+    expect(system.channels.get(request.trigger.channelId).importance).toBe(
+      library.AndroidImportance.LOW,
+    );
+    expect(await system.handler.handleNotification({ request })).toMatchObject({
+      shouldPlaySound: false,
+    });
+
+    await phone.wait(5 * MINUTE);
+    await phone.act('pause');
+    phone.runtime.store.setState({ destination: null });
+    await phone.press('Paused at 5m');
+    expect([phone.state().destination, ongoing().title]).toEqual([
+      'Focus',
+      'Call',
+    ]);
+  });
+
+  test.each([
+    ['Done', () => phone.act('finish', phone.task('Call').id)],
+    ['its toggle', () => phone.act('setToggle', 'liveActivityOn', false)],
+    ['Delete all data', () => phone.act('deleteAllData')],
+  ])('the current task goes on %s', async (_, act) => {
+    await switchAndAdd();
+    await phone.relaunch();
+    await act();
+    expect(ongoing()).toBeUndefined();
+  });
 });
 
 test.each([
-  [{ granted: false, status: 'denied', canAskAgain: true }, 'undetermined'],
-  [{ granted: false, status: 'denied', canAskAgain: false }, 'denied'],
-])('%j is %s, and nothing is scheduled', async (answer, permission) => {
-  Notifications.getPermissionsAsync.mockResolvedValue(answer);
-  expect(await reminders.permissionStatus()).toBe(permission);
-  expect(await reminders.scheduleDue('Taxes', 1, 'due.1')).toBeNull();
-  expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
-});
-
-test('a refusal on Android is still a refusal at the next launch', async () => {
-  Notifications.getPermissionsAsync.mockResolvedValue({
-    granted: false,
-    canAskAgain: true,
-  });
-  Notifications.getNotificationChannelAsync.mockResolvedValue({
-    id: 'reminders',
-  });
-  expect(await reminders.permissionStatus()).toBe('denied');
-});
-
-test('the channel exists before permission is asked', async () => {
-  await reminders.requestPermission();
-  const order = (call) => call.mock.invocationCallOrder[0];
-  expect(order(Notifications.setNotificationChannelAsync)).toBeLessThan(
-    order(Notifications.requestPermissionsAsync),
-  );
-});
-
-test('pending and delivered reminders are both held, and both cancelled', async () => {
-  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
-    { identifier: 'due.1' },
-  ]);
-  Notifications.getPresentedNotificationsAsync.mockResolvedValue([
-    { request: { identifier: 'return.1' } },
-  ]);
-  expect(await reminders.heldIds()).toEqual(['due.1', 'return.1']);
-  await reminders.cancel('due.1');
-  expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith(
-    'due.1',
-  );
-  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('due.1');
-});
-
-test('the answer that launched the app is reported, then cleared', async () => {
-  Notifications.getLastNotificationResponse.mockReturnValue(
-    response('return.1', 'accept'),
-  );
-  const listener = jest.fn();
-  reminders.onAnswer(listener);
-  Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](
-    response('due.1', 'expo.modules.notifications.actions.DEFAULT'),
-  );
-  await settle();
-  expect(listener.mock.calls).toEqual([
-    ['return.1', 'accept'],
-    ['due.1', 'open'],
-  ]);
-  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
-});
-
-test('on Android, Later dismisses the notification with the app closed', async () => {
-  const listener = jest.fn();
-  reminders.onAnswer(listener);
-  const [name, task] = defineTask.mock.lastCall;
-  await task({ data: response('return.1', 'later') });
-  expect(Notifications.registerTaskAsync).toHaveBeenCalledWith(name);
-  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith(
-    'return.1',
-  );
-  expect(listener).toHaveBeenCalledWith('return.1', 'later');
-});
+  ['another offset', -540],
+  ['other daylight saving', -60],
+])(
+  'after travel to %s, a cache like Hermes’s lets go of the old zone',
+  async (_, offset) => {
+    await launchedPhone('ios');
+    // The 32 spans used last, each reaching 19 days.
+    let [spans, zone] = [[], 0];
+    const cached = jest
+      .spyOn(Date.prototype, 'getTimezoneOffset')
+      .mockImplementation(function () {
+        const span = spans.find(
+          ({ at }) => Math.abs(at - this) <= 19 * 24 * HOUR,
+        ) ?? { at: +this, zone };
+        spans = [span, ...spans.filter((other) => other !== span)].slice(0, 32);
+        return span.zone;
+      });
+    for (const next of [offset, 0, offset]) {
+      new Date().getTimezoneOffset();
+      zone = next;
+      expect(new Date().getTimezoneOffset()).not.toBe(next);
+      await comeBack();
+      expect(new Date().getTimezoneOffset()).toBe(next);
+    }
+    cached.mockRestore();
+  },
+);

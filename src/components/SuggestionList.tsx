@@ -10,7 +10,7 @@ import { color } from '../theme/color';
 import { layout } from '../theme/layout';
 import { radius, size, space } from '../theme/metrics';
 import { font } from '../theme/typography';
-import { formatDue, formatPastDay } from '../ui/dates';
+import { formatDue, formatPastDay } from '../services/dates';
 import { Icon } from '../ui/Icon';
 import type { IconName } from '../ui/iconPaths';
 import { SectionLabel } from '../ui/SectionLabel';

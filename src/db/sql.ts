@@ -8,6 +8,9 @@ export interface Sql {
   query<Row>(statement: string, params?: SqlValue[]): Promise<Row[]>;
 }
 
+/** The system closed the connection, which rolled back any transaction on it. */
+export class ClosedDatabaseError extends Error {}
+
 export async function inTransaction<Result>(
   sql: Sql,
   work: () => Promise<Result>,

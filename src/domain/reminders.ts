@@ -15,8 +15,11 @@ export interface Reminder {
   fireAt: Instant;
 }
 
-export function reminderKind(id: string): Reminder['kind'] {
-  return id.startsWith('return.') ? 'return' : 'due';
+const KINDS = ['return', 'due'] as const;
+
+/** Undefined for a notification that is not a reminder. */
+export function reminderKind(id: string): Reminder['kind'] | undefined {
+  return KINDS.find((kind) => id.startsWith(`${kind}.`));
 }
 
 /** The unanswered nudge, whether or not its time has come. */

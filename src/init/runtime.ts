@@ -49,13 +49,18 @@ export function startRuntime(services: Services): Runtime {
 
   const finishWrites = () => queue(async () => {}).catch(() => {});
 
-  async function open(): Promise<Sql> {
+  async function connect(): Promise<Sql> {
     const sql = await services.openDatabase({
       onElsewhere: (moveHere) =>
         store.setState({ phase: { name: 'elsewhere', moveHere } }),
       finishWrites,
     });
     await migrate(sql);
+    return sql;
+  }
+
+  async function open(): Promise<Sql> {
+    const sql = await connect();
     const workspace = await readWorkspace(sql);
     // The other tab may have typed since this one read the drafts.
     if (store.getState().phase.name === 'elsewhere')
@@ -65,7 +70,7 @@ export function startRuntime(services: Services): Runtime {
   }
 
   const opened = open();
-  const queue = createQueue(opened);
+  const queue = createQueue(opened, connect);
   const writer = createWriter({
     store,
     queue,

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { color } from '../theme/color';
 import { size } from '../theme/metrics';
 import { FONT_FILES } from '../theme/typography';
-import { formatDateTime } from '../ui/dates';
+import { formatDateTime } from '../services/dates';
 
 for (const [name, uri] of Object.entries(FONT_FILES)) {
   loadAsync(name, { uri, display: FontDisplay.SWAP }).catch(() => {});

@@ -1,11 +1,24 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import type { Sql } from '../db/sql';
+import { ClosedDatabaseError, type Sql } from '../db/sql';
 
 export async function openExpoSqlite(): Promise<Sql> {
-  const database = await openDatabaseAsync('tasks.db');
+  const database = await openDatabaseAsync('tasks.db', {
+    useNewConnection: true,
+  });
+
+  // Android closes the connection when a background task ends, though JavaScript may live on.
+  async function explain(error: unknown): Promise<never> {
+    const isOpen = await database.isInTransactionAsync().then(
+      () => true,
+      () => false,
+    );
+    throw isOpen ? error : new ClosedDatabaseError();
+  }
+
   return {
-    exec: (statements) => database.execAsync(statements),
-    query: (statement, params = []) => database.getAllAsync(statement, params),
+    exec: (statements) => database.execAsync(statements).catch(explain),
+    query: <Row>(statement: string, params = []) =>
+      database.getAllAsync<Row>(statement, params).catch(explain),
   };
 }

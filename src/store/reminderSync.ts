@@ -1,4 +1,8 @@
-import { planReminders, type Reminder } from '../domain/reminders';
+import {
+  planReminders,
+  reminderKind,
+  type Reminder,
+} from '../domain/reminders';
 import type { Reminders } from '../services/reminders/types';
 import type { AppStore } from './state';
 
@@ -31,7 +35,7 @@ export function createReminderSync(
   return async (isAllowed, isArriving) => {
     // Everything is armed again: a force-stop wipes Android's alarms but not its list of them.
     if (isArriving) armed.clear();
-    const heldIds = new Set(await reminders.heldIds());
+    const heldIds = new Set((await reminders.heldIds()).filter(reminderKind));
     const { workspace, promptedId } = store.getState();
     const { ahead, passed } = planReminders(workspace, promptedId, Date.now());
     const wanted = new Set(

@@ -17,7 +17,7 @@ import { color } from '../../theme/color';
 import { layout } from '../../theme/layout';
 import { radius, size, space } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
-import { formatDateTime, formatDue } from '../../ui/dates';
+import { formatDateTime, formatDue } from '../../services/dates';
 import { Icon } from '../../ui/Icon';
 import { Problem } from '../../ui/Problem';
 import { Text } from '../../ui/Text';

@@ -10,7 +10,7 @@ import { layout } from '../../theme/layout';
 import { size, space } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { formatDue } from '../../ui/dates';
+import { formatDue } from '../../services/dates';
 import { FOCUS_ROW } from '../../ui/focusMarks';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';

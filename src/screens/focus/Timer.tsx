@@ -8,7 +8,7 @@ import { useElapsed } from '../../hooks/useElapsed';
 import { useAppState } from '../../store/context';
 import { layout } from '../../theme/layout';
 import { size, space } from '../../theme/metrics';
-import { formatPastTime } from '../../ui/dates';
+import { formatPastTime } from '../../services/dates';
 import { Text } from '../../ui/Text';
 import { webOnly } from '../../ui/webOnly';
 import { Arc } from './Arc';

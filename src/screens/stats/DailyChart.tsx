@@ -5,7 +5,7 @@ import { formatDuration } from '../../domain/durations';
 import type { ChartPoint } from '../../domain/stats';
 import { color } from '../../theme/color';
 import { size } from '../../theme/metrics';
-import { formatShortDate } from '../../ui/dates';
+import { formatShortDate } from '../../services/dates';
 import { ChartFrame } from './ChartFrame';
 
 const TICK_DAYS = [2, 15];

@@ -6,7 +6,7 @@ import { formatDuration } from '../../domain/durations';
 import { periodBounds, type ChartPoint } from '../../domain/stats';
 import { color } from '../../theme/color';
 import { size, space } from '../../theme/metrics';
-import { formatHour, formatTime } from '../../ui/dates';
+import { formatHour, formatTime } from '../../services/dates';
 import { ChartFrame } from './ChartFrame';
 
 const TICK_HOURS = [6, 12, 18];

@@ -1,8 +1,15 @@
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
+import { answerJournal } from '../../../modules/answer-journal';
+import { reminderKind } from '../../domain/reminders';
 import { listenWhileClosed } from './whileClosed';
-import { REMINDER_WORDS, schedulers, type Notice } from './notice';
+import {
+  bodyWithNote,
+  REMINDER_WORDS,
+  schedulers,
+  type Notice,
+} from './notice';
 import type { Answer, AnswerListener, Permission, Reminders } from './types';
 
 const CHANNEL_ID = 'reminders';
@@ -31,48 +38,57 @@ async function register(): Promise<void> {
 
 async function permissionStatus(): Promise<Permission> {
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  // Blocking the channel leaves the app's permission granted.
+  if (channel?.importance === Notifications.AndroidImportance.NONE)
+    return 'denied';
   if (granted) return 'granted';
   // Android answers the same before asking as after a refusal. Our channel exists only once we have asked or scheduled.
-  const hasBeenNeeded =
-    await Notifications.getNotificationChannelAsync(CHANNEL_ID);
-  return canAskAgain && !hasBeenNeeded ? 'undetermined' : 'denied';
+  return canAskAgain && !channel ? 'undetermined' : 'denied';
 }
 
-function answerOf({
-  actionIdentifier,
-}: Notifications.NotificationResponse): Answer {
-  return actionIdentifier === 'accept' || actionIdentifier === 'later'
-    ? actionIdentifier
-    : 'open';
+function answerOf(action: string): Answer {
+  return action === 'accept' || action === 'later' ? action : 'open';
 }
 
 function onAnswer(listener: AnswerListener): () => void {
-  async function report(
-    response: Notifications.NotificationResponse,
-  ): Promise<void> {
-    const id = response.notification.request.identifier;
-    // Left in place, it would be reported again at the next launch.
-    Notifications.clearLastNotificationResponse();
+  const journal = answerJournal();
+
+  async function report(id: string, action: string): Promise<void> {
+    if (!reminderKind(id)) return;
     // Android's action buttons leave their notification showing.
     await Promise.allSettled([
       Notifications.dismissNotificationAsync(id),
-      listener(id, answerOf(response)),
+      listener(id, answerOf(action)),
     ]);
+    journal?.forget(id);
   }
+
+  function hear({
+    notification,
+    actionIdentifier,
+  }: Notifications.NotificationResponse): Promise<void> {
+    // Left in place, it would be reported again at the next launch.
+    Notifications.clearLastNotificationResponse();
+    return report(notification.request.identifier, actionIdentifier);
+  }
+
   const subscription =
-    Notifications.addNotificationResponseReceivedListener(report);
-  listenWhileClosed(report);
+    Notifications.addNotificationResponseReceivedListener(hear);
+  listenWhileClosed(hear);
+  for (const [id, action] of Object.entries(journal?.read() ?? {}))
+    void report(id, action);
   const launching = Notifications.getLastNotificationResponse();
-  if (launching) void report(launching);
+  if (launching) void hear(launching);
   return () => subscription.remove();
 }
 
 export function createPhoneReminders(): Reminders {
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
+    handleNotification: async ({ request }) => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: true,
+      shouldPlaySound: reminderKind(request.identifier) !== undefined,
       shouldSetBadge: false,
     }),
   });
@@ -83,21 +99,18 @@ export function createPhoneReminders(): Reminders {
     isRegistered = true;
   }
 
-  async function schedule({
-    id,
-    kind,
-    fireAt,
-    title,
-    body,
-    note,
-  }: Notice): Promise<void> {
+  async function schedule(notice: Notice): Promise<void> {
+    const { id, kind, fireAt, title, body, note } = notice;
     await ensureRegistered();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: {
         title,
-        body,
-        ...(note && { subtitle: note }),
+        // Android would squeeze a subtitle into the header line.
+        ...(Platform.OS === 'ios'
+          ? { body, ...(note && { subtitle: note }) }
+          : { body: bodyWithNote(notice) }),
+        interruptionLevel: 'timeSensitive',
         categoryIdentifier: kind,
         sound: true,
       },

@@ -1,6 +1,6 @@
 import type { NotificationResponse } from 'expo-notifications';
 
-/** iOS wakes the app for an action button, so its ordinary listener hears it. */
+/** iOS has no such task. Its answers wait in the journal. */
 export const listenWhileClosed: (
   report: (response: NotificationResponse) => Promise<void>,
 ) => void = () => {};

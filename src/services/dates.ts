@@ -1,6 +1,6 @@
 import { calendarDaysBetween, localReading } from '../domain/calendar';
 import type { Instant } from '../domain/records';
-import { uses24HourClock } from '../services/clockHabit';
+import { uses24HourClock } from './clockHabit';
 
 const formats = new Map<string, Intl.DateTimeFormat>();
 
