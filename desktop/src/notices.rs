@@ -1,13 +1,13 @@
-//! System notifications. Only on Linux do they have buttons, or come down again.
+//! System notifications. Only on Linux can the app take one down again.
 
-use notify_rust::Notification;
+use crate::windows::MAIN;
+use notify_rust::{Notification, NotificationResponse};
 use serde::Deserialize;
-use tauri::{AppHandle, Manager};
+use tauri::{AppHandle, Emitter, Manager};
 
 pub use platform::Shown;
 
 #[derive(Deserialize)]
-#[cfg_attr(not(target_os = "linux"), allow(dead_code))]
 pub struct Notice {
     id: String,
     title: String,
@@ -23,6 +23,9 @@ pub async fn show_notice(app: AppHandle, notice: Notice) -> Result<(), String> {
         .appname(&app.package_info().name)
         .summary(&notice.title)
         .body(&notice.body);
+    for (answer, label) in &notice.buttons {
+        notification.action(answer, label);
+    }
     platform::show(app, notice, notification)
         .await
         .map_err(|error| error.to_string())
@@ -33,13 +36,24 @@ pub async fn close_notice(app: AppHandle, id: String) {
     app.state::<Shown>().close(&id).await;
 }
 
+/// Gives a function that tells the page how a notice was answered.
+fn reporter(app: AppHandle, id: String) -> impl FnOnce(&NotificationResponse) {
+    move |response| {
+        let answer = match response {
+            NotificationResponse::Default => "open",
+            NotificationResponse::Action(answer) => answer,
+            _ => return,
+        };
+        let _ = app.emit_to(MAIN, "notice-answer", (&id, answer));
+    }
+}
+
 #[cfg(target_os = "linux")]
 mod platform {
     use super::*;
-    use notify_rust::{NotificationHandle, NotificationResponse, error::Result};
+    use notify_rust::NotificationHandle;
     use std::collections::HashMap;
     use std::sync::Arc;
-    use tauri::Emitter;
     use tauri::async_runtime::{Mutex, spawn, spawn_blocking};
 
     #[derive(Default)]
@@ -57,7 +71,7 @@ mod platform {
         app: AppHandle,
         notice: Notice,
         mut notification: Notification,
-    ) -> Result<()> {
+    ) -> notify_rust::error::Result<()> {
         // Most daemons read the body as markup.
         let capabilities = spawn_blocking(notify_rust::get_capabilities).await;
         if matches!(capabilities, Ok(Ok(names)) if names.iter().any(|name| name == "body-markup")) {
@@ -69,10 +83,8 @@ mod platform {
                     .replace('>', "&gt;"),
             );
         }
+        // A click on the notification itself.
         notification.action("default", "Open");
-        for (answer, label) in &notice.buttons {
-            notification.action(answer, label);
-        }
 
         let handle = Arc::new(notification.show_async().await?);
         app.state::<Shown>()
@@ -80,15 +92,7 @@ mod platform {
             .lock()
             .await
             .insert(notice.id.clone(), handle.clone());
-        let report = move |response: &NotificationResponse| {
-            let answer = match response {
-                NotificationResponse::Default => "open",
-                NotificationResponse::Action(answer) => answer,
-                _ => return,
-            };
-            let _ = app.emit_to(crate::windows::MAIN, "notice-answer", (&notice.id, answer));
-        };
-        spawn(async move { handle.wait_for_action_async(report).await });
+        spawn(async move { handle.wait_for_action_async(reporter(app, notice.id)).await });
         Ok(())
     }
 }
@@ -96,6 +100,7 @@ mod platform {
 #[cfg(not(target_os = "linux"))]
 mod platform {
     use super::*;
+    use std::thread;
 
     #[derive(Default)]
     pub struct Shown {}
@@ -104,17 +109,27 @@ mod platform {
         pub async fn close(&self, _id: &str) {}
     }
 
-    #[allow(unused_mut)]
     pub async fn show(
         app: AppHandle,
-        _: Notice,
+        notice: Notice,
         mut notification: Notification,
     ) -> notify_rust::error::Result<()> {
         let identifier = &app.config().identifier;
         #[cfg(target_os = "macos")]
-        let _ = notify_rust::set_application(identifier);
+        {
+            let _ = notify_rust::set_application(identifier);
+            notification.sound_name("NSUserNotificationDefaultSoundName");
+        }
         #[cfg(windows)]
-        notification.app_id(identifier);
-        notification.show().map(drop)
+        notification
+            .app_id(identifier)
+            .sound_name("Default")
+            // Keeps the toast up. Once one has timed out, its answer is never heard.
+            .urgency(notify_rust::Urgency::Critical);
+
+        let handle = notification.show()?;
+        // This blocks for as long as the notification stays. On macOS it is also what sends it.
+        thread::spawn(move || handle.wait_for_response(reporter(app, notice.id)));
+        Ok(())
     }
 }
