@@ -5,7 +5,11 @@ import type { Runtime } from '../../src/init/runtime';
 import { on, send, showWindow } from '../../src/services/desktopShell';
 import { APP_ROWS, menuRows, trayTitle, type Command } from './menuRows';
 
-const SHORTCUT = 'CommandOrControl+Alt+S';
+// On Windows Ctrl+Alt is AltGr, and AltGr+S types a letter on Polish and other keyboards.
+const shortcut = () =>
+  navigator.userAgent.includes('Windows')
+    ? 'Super+Alt+S'
+    : 'CommandOrControl+Alt+S';
 
 /** Gives a function that sends `command` only when its arguments have changed. */
 function whenChanged(command: string): (args: Record<string, unknown>) => void {
@@ -74,7 +78,7 @@ export function startMenuBar({ store, actions, finishWrites }: Runtime): void {
 
   // Another program may have the shortcut. The menu still opens the popover.
   register(
-    SHORTCUT,
+    shortcut(),
     ({ state }) => state === 'Pressed' && commands.popover(''),
   ).catch(() => {});
 }
