@@ -6,9 +6,12 @@ mod notices;
 mod tray;
 mod windows;
 
-use std::thread;
 use std::time::{Duration, SystemTime, UNIX_EPOCH};
+use std::{env, thread};
 use tauri::{AppHandle, Emitter};
+
+/// The system passes this when it opens the app at login.
+const AT_LOGIN: &str = "--at-login";
 
 /// A hidden web view's own timers are slowed or stopped, but it still hears events.
 fn beat(app: AppHandle) {
@@ -28,9 +31,12 @@ fn quit(app: AppHandle) {
 
 fn main() {
     tauri::Builder::default()
-        .plugin(tauri_plugin_single_instance::init(|app, _, _| {
-            let _ = windows::show_window(app.clone(), windows::MAIN);
+        .plugin(tauri_plugin_single_instance::init(|app, args, _| {
+            if !args.iter().any(|arg| arg == AT_LOGIN) {
+                let _ = windows::show_window(app.clone(), windows::MAIN);
+            }
         }))
+        .plugin(tauri_plugin_autostart::Builder::new().arg(AT_LOGIN).build())
         .plugin(tauri_plugin_dialog::init())
         .plugin(tauri_plugin_fs::init())
         .plugin(tauri_plugin_global_shortcut::Builder::new().build())
@@ -38,6 +44,7 @@ fn main() {
         .manage(notices::Shown::default())
         .setup(|app| {
             tray::create(app.handle())?;
+            windows::on_launch(app.handle(), env::args_os().any(|arg| arg == AT_LOGIN))?;
             let handle = app.handle().clone();
             thread::spawn(move || beat(handle));
             Ok(())
@@ -55,6 +62,13 @@ fn main() {
             windows::hide_window,
             quit,
         ])
-        .run(tauri::generate_context!())
-        .expect("the app could not start");
+        .build(tauri::generate_context!())
+        .expect("the app could not start")
+        .run(|_app, _event| {
+            // Finder, Spotlight and the Dock send this instead of starting a second copy.
+            #[cfg(target_os = "macos")]
+            if let tauri::RunEvent::Reopen { .. } = _event {
+                let _ = windows::show_window(_app.clone(), windows::MAIN);
+            }
+        });
 }

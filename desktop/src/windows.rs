@@ -2,13 +2,27 @@
 
 use std::thread;
 use std::time::Duration;
-use tauri::{AppHandle, Error, Manager, Webview, Window, WindowEvent};
+use tauri::{AppHandle, Error, Manager, Webview, WebviewWindow, Window, WindowEvent};
 
 pub const MAIN: &str = "main";
 
+fn find(app: &AppHandle, label: &str) -> tauri::Result<WebviewWindow> {
+    app.get_webview_window(label).ok_or(Error::WindowNotFound)
+}
+
+/// The main window is made hidden, so that a launch at login never flashes it.
+pub fn on_launch(app: &AppHandle, is_at_login: bool) -> tauri::Result<()> {
+    if is_at_login {
+        // On macOS this also leaves the Dock and gives up the keyboard.
+        hide_window(find(app, MAIN)?.as_ref().window())
+    } else {
+        show_window(app.clone(), MAIN)
+    }
+}
+
 #[tauri::command]
 pub fn show_window(app: AppHandle, label: &str) -> tauri::Result<()> {
-    let window = app.get_webview_window(label).ok_or(Error::WindowNotFound)?;
+    let window = find(&app, label)?;
     #[cfg(target_os = "macos")]
     {
         if label == MAIN {
@@ -46,8 +60,11 @@ pub fn hide_window(window: Window) -> tauri::Result<()> {
         if window.label() == MAIN {
             app.set_activation_policy(tauri::ActivationPolicy::Accessory)?;
         }
-        // macOS gives the keyboard back to the last app only when this whole app hides.
-        app.hide()?;
+        // macOS gives the keyboard back to the last app only when this whole app hides,
+        // which would take an open main window with it.
+        if window.label() == MAIN || !find(app, MAIN)?.is_visible()? {
+            app.hide()?;
+        }
     }
     Ok(())
 }

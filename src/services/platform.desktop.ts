@@ -1,4 +1,5 @@
 import { invoke } from '@tauri-apps/api/core';
+import { disable, enable, isEnabled } from '@tauri-apps/plugin-autostart';
 
 import { desktopFiles } from './files/desktop';
 import { pageBasics } from './pageBasics';
@@ -20,5 +21,9 @@ export function createServices(): Services {
     // The menu bar always shows the time.
     liveActivity: null,
     files: desktopFiles,
+    openAtLogin: {
+      isOn: isEnabled,
+      set: (isOn) => (isOn ? enable() : disable()),
+    },
   };
 }

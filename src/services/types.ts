@@ -40,6 +40,8 @@ export interface Services {
   /** Null where the platform has none. */
   liveActivity: LiveActivity | null;
   files: Files;
+  /** Desktop only. The system keeps this setting, not the database. */
+  openAtLogin?: { isOn(): Promise<boolean>; set(isOn: boolean): Promise<void> };
   /** Holds half-typed text, and can be read before the database opens. */
   draftStorage: StateStorage;
   lightTap(): Promise<void>;

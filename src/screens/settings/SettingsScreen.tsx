@@ -10,11 +10,12 @@ import { SectionLabel } from '../../ui/SectionLabel';
 import { Text } from '../../ui/Text';
 import { Copies } from './Copies';
 import { DeleteAll } from './DeleteAll';
+import { OpenAtLogin } from './OpenAtLogin';
 import { PermissionCard } from './PermissionCard';
 import { ToggleRow } from './ToggleRow';
 
 export function SettingsScreen(): ReactNode {
-  const hasLiveActivity = useRuntime().services.liveActivity !== null;
+  const { liveActivity, openAtLogin } = useRuntime().services;
   const scroll = useRef<ScrollView>(null);
   const isReady = useAppState(({ phase }) => phase.name === 'ready');
   return (
@@ -47,13 +48,14 @@ export function SettingsScreen(): ReactNode {
               label="Due reminders"
               detail="At the time you set"
             />
-            {hasLiveActivity && (
+            {liveActivity && (
               <ToggleRow
                 toggle="liveActivityOn"
                 label="Live activity"
                 detail="The timer, outside the app"
               />
             )}
+            {openAtLogin && <OpenAtLogin setting={openAtLogin} />}
           </Card>
           <SectionLabel style={styles.section}>Your data</SectionLabel>
           <Text variant="small" tone="textSecondary">

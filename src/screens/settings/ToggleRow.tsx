@@ -9,23 +9,41 @@ import { radius, size, space } from '../../theme/metrics';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 
-interface Props {
-  toggle: Toggle;
+interface Words {
   label: string;
   detail: string;
 }
 
-/** The whole row is the switch, so it is easy to hit. */
-export function ToggleRow({ toggle, label, detail }: Props): ReactNode {
+/** A switch for one of the app's stored settings. */
+export function ToggleRow({
+  toggle,
+  ...words
+}: Words & { toggle: Toggle }): ReactNode {
   const { setToggle } = useActions();
   const isOn = useAppState(({ workspace }) => workspace.settings[toggle]);
+  return (
+    <SwitchRow
+      {...words}
+      isOn={isOn}
+      onChange={(next) => setToggle(toggle, next)}
+    />
+  );
+}
+
+/** The whole row is the switch, so it is easy to hit. */
+export function SwitchRow({
+  label,
+  detail,
+  isOn,
+  onChange,
+}: Words & { isOn: boolean; onChange: (isOn: boolean) => void }): ReactNode {
   return (
     <Touchable
       role="switch"
       aria-label={label}
       aria-checked={isOn}
       accessibilityHint={detail}
-      onPress={() => setToggle(toggle, !isOn)}
+      onPress={() => onChange(!isOn)}
       style={[layout.row, styles.row]}
     >
       <View style={layout.fill}>
