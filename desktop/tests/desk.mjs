@@ -22,7 +22,7 @@ const WATCHER = [
 
 export const MAIN_WINDOW = 'Task Switching Timer';
 export const POPOVER = 'New task';
-const HOME = process.env.TEST_HOME;
+export const HOME = process.env.TEST_HOME;
 
 const children = [];
 export const run = (command, ...args) =>
@@ -35,6 +35,17 @@ export function start(command, ...args) {
   const child = spawn(command, args, { stdio: 'ignore' });
   children.push(child);
   return child;
+}
+
+/** Gives a function that counts the windows shown from now on, however briefly. */
+export async function watchWindows() {
+  const spy = spawn('xprop', ['-root', '-spy', '_NET_CLIENT_LIST']);
+  children.push(spy);
+  const ids = (text) => String(text).match(/0x\w+/g) ?? [];
+  const seen = new Set(ids(await once(spy.stdout, 'data')));
+  const atFirst = seen.size;
+  spy.stdout.on('data', (text) => ids(text).forEach((id) => seen.add(id)));
+  return () => seen.size - atFirst;
 }
 
 /** Gives the first truthy result of `check`. */
@@ -58,9 +69,9 @@ export async function openDesk() {
   writeFileSync(join(HOME, 'pick'), '#!/bin/sh\ngrep "Go back ("\n', {
     mode: 0o755,
   });
-  mkdirSync(join(HOME, 'config/dunst'));
+  mkdirSync(join(HOME, '.config/dunst'));
   writeFileSync(
-    join(HOME, 'config/dunst/dunstrc'),
+    join(HOME, '.config/dunst/dunstrc'),
     `[global]\ndmenu = ${HOME}/pick\nmarkup = full\n[urgency_normal]\ntimeout = 0\n`,
   );
   DAEMONS.forEach((daemon) => start(daemon));
@@ -110,6 +121,9 @@ export function choose(label) {
   });
 }
 
+export const noticesShowing = () =>
+  Number(run('dunstctl', 'count', 'displayed'));
+
 export const activeWindow = () =>
   run('xdotool', 'getactivewindow', 'getwindowname');
 
@@ -123,10 +137,10 @@ export function isShowing(name) {
   }
 }
 
-export const startApp = () => start(BINARY);
+export const startApp = (command = [BINARY]) => start(...command);
 
-export async function launch() {
-  const app = startApp();
+export async function launch(command) {
+  const app = startApp(command);
   await until(() => menu().some((label) => label.endsWith('…')));
   return app;
 }

@@ -10,6 +10,7 @@ const {
   isShowing,
   MAIN_WINDOW,
   menu,
+  noticesShowing,
   POPOVER,
   query,
   run,
@@ -23,7 +24,6 @@ const statuses = () =>
   query('SELECT status FROM tasks ORDER BY rowid')
     .map(({ status }) => status)
     .join();
-const noticesShowing = () => Number(run('dunstctl', 'count', 'displayed'));
 
 // One day at the desk: each test carries on from the last.
 let app;

@@ -9,7 +9,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const home = mkdtempSync(join(tmpdir(), 'timer-desktop-'));
 cpSync(
   new URL('panel.xml', import.meta.url),
-  join(home, 'config/xfce4/xfconf/xfce-perchannel-xml/xfce4-panel.xml'),
+  join(home, '.config/xfce4/xfconf/xfce-perchannel-xml/xfce4-panel.xml'),
 );
 
 const { status } = spawnSync(
@@ -26,8 +26,9 @@ const { status } = spawnSync(
     stdio: 'inherit',
     env: {
       ...process.env,
+      HOME: home,
       TEST_HOME: home,
-      XDG_CONFIG_HOME: join(home, 'config'),
+      XDG_CONFIG_HOME: join(home, '.config'),
       XDG_DATA_HOME: join(home, 'data'),
       XDG_CACHE_HOME: join(home, 'cache'),
       XDG_RUNTIME_DIR: home,
