@@ -7,6 +7,36 @@ const forbid = (group, message) => [
   { patterns: [{ group, message }] },
 ];
 
+/** A folder imports only from those before it. */
+const LAYERS = [
+  'domain',
+  'theme',
+  'db',
+  'services',
+  'store',
+  'ui',
+  'hooks',
+  'components',
+  'screens',
+  'navigation',
+  'init',
+];
+const folders = (names) => names.map((name) => `src/${name}`);
+
+const zones = [
+  ...LAYERS.slice(0, -1).map((layer, index) => ({
+    target: `src/${layer}`,
+    from: folders(LAYERS.slice(index + 1)),
+  })),
+  { target: 'src/ui', from: folders(['domain', 'db', 'services', 'store']) },
+  {
+    target: folders(LAYERS.slice(LAYERS.indexOf('hooks'), -1)),
+    from: 'src/db',
+  },
+  { target: 'modules', from: 'src' },
+  { target: 'src', from: 'desktop' },
+];
+
 module.exports = defineConfig([
   { ignores: ['dist', 'ios', 'android', '.expo', 'desktop/{dist,target,gen}'] },
   expo,
@@ -16,13 +46,15 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
   {
     files: ['src/domain/**'],
     rules: {
       'no-restricted-imports': forbid(
-        ['../*', 'react*', 'expo*', '@expo/*', 'zustand*'],
+        ['react*', 'expo*', '@expo/*', 'zustand*'],
         'The rules stand alone.',
       ),
       'no-restricted-properties': [
@@ -30,15 +62,6 @@ module.exports = defineConfig([
         { object: 'Date', property: 'now', message: 'Time is passed in.' },
         { object: 'Math', property: 'random', message: 'Ids are passed in.' },
       ],
-    },
-  },
-  {
-    files: ['src/{screens,components,ui,hooks,navigation}/**'],
-    rules: {
-      'no-restricted-imports': forbid(
-        ['**/db/*', 'expo-sqlite'],
-        'Screens reach data through the store.',
-      ),
     },
   },
   {

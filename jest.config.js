@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/ios/jest-preset');
+
 module.exports = {
   preset: 'jest-expo/ios',
   testEnvironment: './__tests__/support/environment.js',
@@ -8,5 +10,8 @@ module.exports = {
   testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['./__tests__/support/setup.ts'],
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(@shopify/flash-list|'),
+  ),
   testTimeout: 60_000,
 };

@@ -49,7 +49,7 @@ for (const [width, height, textScale] of [
         expect.soft(await page.evaluate(awkwardControls), name).toEqual([]);
       }
 
-      await expect(page.getByText('Nothing parked.')).toBeVisible();
+      await expect(app.button('Start')).toBeVisible();
       await check('empty');
       await app.start(LONG_TITLE);
       await app.switchTo('Reply to landlord', 'Next: the costs table');

@@ -7,6 +7,27 @@ export const BACKLOG_FIELD = 'Add something for later';
 export const LONG_TITLE =
   'Write up the notes from the planning meeting and send them round to everybody who could not make it, with all the slides';
 
+const START = new Date('2027-01-06T14:00:00Z');
+export const minutesAgo = (minutes) =>
+  new Date(START - minutes * 60_000).toISOString();
+
+/** A task as a saved copy holds it. */
+export const storedTask = (title, fields) => ({
+  id: crypto.randomUUID(),
+  title,
+  status: 'backlog',
+  source: 'typed',
+  accumulatedMs: 0,
+  createdAt: minutesAgo(20_000),
+  ...fields,
+});
+export const parkedTask = (title, minutes, fields) =>
+  storedTask(title, {
+    status: 'parked',
+    parkedAt: minutesAgo(minutes),
+    ...fields,
+  });
+
 /** Headless Chromium has no notification centre, so notifications land in a list. */
 function recordNotifications(permission) {
   window.notifications = [];
@@ -36,6 +57,26 @@ export function drive(page) {
     await field(name).press('Enter');
   }
 
+  async function chooseCopy(records) {
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    const [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      button('Restore a copy').click(),
+    ]);
+    const copy = {
+      format: 1,
+      sessions: [],
+      switches: [],
+      settings: {},
+      ...records,
+    };
+    await chooser.setFiles({
+      name: 'copy.json',
+      mimeType: 'application/json',
+      buffer: Buffer.from(JSON.stringify(copy)),
+    });
+  }
+
   return {
     button,
     field,
@@ -54,6 +95,15 @@ export function drive(page) {
       if (note) await field('Where did you leave off? (optional)').fill(note);
       await enter('What came up?', title);
       await isOn(title);
+    },
+    /** Leaves the restore waiting for Replace. */
+    chooseCopy,
+    async restore(records) {
+      await chooseCopy(records);
+      await button('Replace').click();
+      await expect(page.getByText(/^Your copy is restored/)).toBeVisible();
+      await page.reload();
+      await page.getByRole('tab', { name: 'Focus' }).click();
     },
     notifications: () =>
       page.evaluate(() =>
@@ -80,7 +130,7 @@ export const test = base.extend({
         request.url().includes(baseURL) || surprises.push(request.url()),
     );
     await context.addInitScript(recordNotifications, permission);
-    await page.clock.install({ time: new Date('2027-01-06T14:00:00Z') });
+    await page.clock.install({ time: START });
     const devtools = await context.newCDPSession(page);
     await devtools.send('Page.enable');
     await devtools.send('Page.setFontSizes', {

@@ -97,11 +97,13 @@ for (const viewport of [
   { width: 1280, height: 800 },
 ]) {
   test.extend({ viewport })(
-    `a nudge and a due prompt fit together at ${viewport.width} wide`,
+    `a nudge and a due reminder are stepped through at ${viewport.width} wide`,
     async ({ app }) => {
       await addDueSoon(app);
       await awaitNudge(app);
-      await expectInView(app, ['Switch', 'Go back', 'Start now']);
+      await expectInView(app, ['Switch', 'Go back']);
+      await app.press('1 of 2, next question');
+      await expectInView(app, ['Switch', 'Start now']);
     },
   );
 }

@@ -1,6 +1,6 @@
-import { localStamp } from '../../src/domain/calendar';
-import { readDuePhrase } from '../../src/domain/duePhrases';
-import { quickChoices, resolveDue } from '../../src/domain/dueTimes';
+import { readDuePhrase } from '../../src/domain/due/duePhrases';
+import { quickChoices, resolveDue } from '../../src/domain/due/dueTimes';
+import { localStamp } from '../../src/domain/time/calendar';
 
 function read(typed) {
   const found = readDuePhrase(typed, Date.now());

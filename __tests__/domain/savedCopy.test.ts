@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { readCopy } from '../../src/domain/copyReader';
+import { readCopy } from '../../src/domain/copies/copyReader';
 
 const SAMPLE = readFileSync(
   join(__dirname, '../fixtures/copy-format-1.json'),

@@ -1,11 +1,11 @@
-import { formatClock, HOUR } from '../../src/domain/durations';
-import { checkNote, checkTitle } from '../../src/domain/titles';
+import { formatClock, HOUR } from '../../src/domain/time/durations';
+import { checkNote, checkTitle } from '../../src/domain/titles/titles';
 import {
   fold,
   hasEveryWord,
   markMatches,
   searchWords,
-} from '../../src/domain/wordSearch';
+} from '../../src/domain/titles/wordSearch';
 
 test.each([
   ['  Draft \t\r\n report\u00a0', 'Draft report'],

@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { DAY, HOUR, MINUTE } from '../../src/domain/durations';
+import { DAY, HOUR, MINUTE } from '../../src/domain/time/durations';
 import {
   addForLater,
   andSettle,
@@ -16,9 +16,12 @@ import {
   type,
 } from '../support/screens';
 
+// The list recycles its rows, so their order on screen is the index that each is given.
+const indexOf = (node) => node.props.index ?? indexOf(node.parent);
 const titles = () =>
   screen
     .queryAllByLabelText(/^Start now ./)
+    .sort((a, b) => indexOf(a) - indexOf(b))
     .map(({ props }) => props.accessibilityLabel.slice(10));
 const pick = (date) =>
   andSettle(() =>
@@ -194,12 +197,15 @@ test('two due in the same minute are prompted in turn', async () => {
   expect(device.reminders.shown.size).toBe(0);
 });
 
-test('a time that passed while the app was closed is shown once', async () => {
+test('a time that passed while the app was closed is asked until it is answered', async () => {
   await addForLater('Stretch in 20m');
   quit(device);
   await device.wait(DAY / 4);
   await openApp(device);
   expect(screen.getByText('Ready for this?')).toBeOnTheScreen();
+  quit(device);
+  await openApp(device);
+  await press('Dismiss');
   quit(device);
   await openApp(device);
   expect(screen.queryByText('Ready for this?')).toBeNull();

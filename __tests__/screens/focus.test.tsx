@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { DAY, HOUR, MINUTE, SECOND } from '../../src/domain/durations';
+import { DAY, HOUR, MINUTE, SECOND } from '../../src/domain/time/durations';
 import { createDevice } from '../support/device';
 import {
   andSettle,

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { HOUR, MINUTE } from '../../src/domain/durations';
+import { HOUR, MINUTE } from '../../src/domain/time/durations';
 import { createDevice } from '../support/device';
 import {
   addForLater,

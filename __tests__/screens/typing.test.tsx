@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { HOUR, MINUTE } from '../../src/domain/durations';
+import { HOUR, MINUTE } from '../../src/domain/time/durations';
 import { launchedDevice } from '../support/device';
 import {
   andSettle,

@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { permissions } from '../../desktop/capabilities/main.json';
 import { startMenuBar } from '../../desktop/page/menuBar';
-import { MINUTE } from '../../src/domain/durations';
+import { MINUTE } from '../../src/domain/time/durations';
 import { createServices } from '../../src/services/platform.desktop';
 import { createDevice, settle } from '../support/device';
 import {

@@ -1,4 +1,5 @@
-import { DAY, HOUR, SECOND } from '../../src/domain/durations';
+import { DAY, HOUR, SECOND } from '../../src/domain/time/durations';
+import { createClock } from '../../src/services/clock/clock';
 import { createInProcessReminders } from '../../src/services/reminders/inProcess';
 import { settle } from '../support/device';
 
@@ -6,7 +7,11 @@ let show, takeDown, reminders;
 beforeEach(() => {
   takeDown = jest.fn();
   show = jest.fn(async () => takeDown);
-  reminders = createInProcessReminders(show, async () => 'granted');
+  reminders = createInProcessReminders(
+    { clock: createClock(), log: { caught: () => () => {} } },
+    show,
+    async () => 'granted',
+  );
 });
 afterEach(() => reminders.cancel('due.1'));
 

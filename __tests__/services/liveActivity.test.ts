@@ -2,8 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { createContext, runInContext } from 'node:vm';
 
-import { createNativeLiveActivity } from '../../modules/live-activity';
-import { MINUTE } from '../../src/domain/durations';
+import { MINUTE } from '../../src/domain/time/durations';
+import { createDynamicIsland } from '../../src/services/liveActivity/dynamicIsland';
 import { createDevice, settle } from '../support/device';
 
 /** ActivityKit, as far as expo-widgets shows it. */
@@ -79,7 +79,7 @@ let device;
 beforeEach(async () => {
   Object.assign(mockSystem, { activities: [], isRefused: false });
   device = createDevice();
-  device.services.liveActivity = createNativeLiveActivity();
+  device.services.liveActivity = createDynamicIsland();
   await device.launch();
 });
 

@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 
-import { HOUR, MINUTE } from '../../src/domain/durations';
-import { liveActivityState } from '../../src/domain/liveActivity';
+import { HOUR, MINUTE } from '../../src/domain/time/durations';
+import { liveActivityState } from '../../src/domain/timer/liveActivity';
 import { settle } from '../support/device';
 import { library, system } from '../support/expoNotifications';
 import { launchedPhone } from '../support/phone';

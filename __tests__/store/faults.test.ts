@@ -9,7 +9,7 @@ import {
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { HOUR } from '../../src/domain/durations';
+import { HOUR } from '../../src/domain/time/durations';
 import { launchedDevice } from '../support/device';
 
 const FIXTURES = join(__dirname, '../fixtures');

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { readWorkspace } from '../../src/db/reads';
-import { MINUTE } from '../../src/domain/durations';
+import { MINUTE } from '../../src/domain/time/durations';
 import { launchedDevice } from '../support/device';
 import { MISHAPS, perform, randomUse, USER_STEPS } from '../support/randomUse';
 

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE, SECOND } from '../../src/domain/durations';
+import { DAY, HOUR, MINUTE, SECOND } from '../../src/domain/time/durations';
 import { launchedDevice, settle } from '../support/device';
 
 let device;

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { startRuntime } from '../../src/init/runtime';
+import { createClock } from '../../src/services/clock/clock';
+import { createLog } from '../../src/services/log';
 import { createMemoryReminders } from './memoryReminders';
 import { openSqlite } from './sqlite';
 
@@ -42,7 +44,11 @@ export function createDevice(databasePath?) {
     runtime: null,
 
     async launch() {
-      device.runtime = startRuntime(device.services);
+      device.runtime = startRuntime({
+        clock: createClock(),
+        log: createLog(device.services.draftStorage),
+        ...device.services,
+      });
       runtimes.push(device.runtime);
       await settle();
       return device.runtime;

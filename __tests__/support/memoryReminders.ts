@@ -1,4 +1,4 @@
-import { schedulers } from '../../src/services/reminders/notice';
+import { schedulers } from '../../src/services/reminders/notification';
 
 /** Stands in for the system's notifications, and outlives the app as they do. */
 export function createMemoryReminders() {

@@ -29,8 +29,8 @@ jest.mock('../../modules/answer-journal', () => {
     }),
   };
 });
-jest.mock('../../modules/live-activity', () => ({
-  createNativeLiveActivity: () => null,
+jest.mock('../../src/services/liveActivity/dynamicIsland', () => ({
+  createDynamicIsland: () => null,
 }));
 jest.mock('expo-sqlite', () => ({
   async openDatabaseAsync() {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { DAY, HOUR, MINUTE, SECOND } from '../../src/domain/durations';
+import { DAY, HOUR, MINUTE, SECOND } from '../../src/domain/time/durations';
 import { settle } from './device';
 
 const title = fc.constantFrom(
@@ -71,7 +71,7 @@ export async function perform(device, [name, ...args]) {
   } else if (name === 'setClockBack') {
     jest.setSystemTime(Date.now() - args[0]);
     if (args[1]) await device.relaunch();
-    else device.runtime.actions.watchClock();
+    else device.runtime.services.clock.beat();
   } else if (name === 'permission') {
     device.reminders.permission = args[0];
     globalThis.setAppState('active');

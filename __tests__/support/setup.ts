@@ -29,3 +29,16 @@ beforeEach(() => {
 });
 
 afterEach(() => jest.clearAllTimers());
+
+// Nothing is laid out here, so lists are told that they have room for twenty rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: box(1600),
+    measureFirstChildLayout: box(1600),
+    measureItemLayout: box(80),
+  };
+});

@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ENTRY_WORDS } from '../../src/components/entryWords';
-import { TitleField } from '../../src/components/TitleField';
-import { WillWait } from '../../src/components/WillWait';
-import { pickUpHint } from '../../src/domain/suggestions';
-import { checkTitle } from '../../src/domain/titles';
-import { EMPTY_WORKSPACE } from '../../src/domain/workspace';
+import { ENTRY_WORDS } from '../../src/components/entry/entryWords';
+import { TitleField } from '../../src/components/entry/TitleField';
+import { WillWait } from '../../src/components/entry/WillWait';
+import { EMPTY_WORKSPACE } from '../../src/domain/model/workspace';
+import { pickUpHint } from '../../src/domain/titles/suggestions';
+import { checkTitle } from '../../src/domain/titles/titles';
 import { hideThisWindow, on, send } from '../../src/services/desktopShell';
 import { color } from '../../src/theme/color';
 import { layout } from '../../src/theme/layout';

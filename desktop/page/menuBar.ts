@@ -1,8 +1,8 @@
 import { invoke } from '@tauri-apps/api/core';
 import { register } from '@tauri-apps/plugin-global-shortcut';
 
-import type { Runtime } from '../../src/init/runtime';
 import { on, send, showWindow } from '../../src/services/desktopShell';
+import type { Runtime } from '../../src/store/runtime';
 import { APP_ROWS, menuRows, trayTitle, type Command } from './menuRows';
 
 // On Windows Ctrl+Alt is AltGr, and AltGr+S types a letter on Polish and other keyboards.
@@ -22,7 +22,12 @@ function whenChanged(command: string): (args: Record<string, unknown>) => void {
 }
 
 /** Runs the tray and the popover from the main window's store, whether or not that window shows. */
-export function startMenuBar({ store, actions, finishWrites }: Runtime): void {
+export function startMenuBar({
+  store,
+  actions,
+  services,
+  finishWrites,
+}: Runtime): void {
   const setTitle = whenChanged('set_tray_title');
   const setMenu = whenChanged('set_tray_menu');
 
@@ -70,15 +75,12 @@ export function startMenuBar({ store, actions, finishWrites }: Runtime): void {
       isSaved ? null : (store.getState().message?.text ?? null),
     );
   });
-  on('heartbeat', () => {
-    actions.watchClock();
-    refresh();
-  });
+  on('heartbeat', refresh);
   store.subscribe(refresh);
 
   // Another program may have the shortcut. The menu still opens the popover.
   register(
     shortcut(),
     ({ state }) => state === 'Pressed' && commands.popover(''),
-  ).catch(() => {});
+  ).catch(services.log.caught('taking the shortcut'));
 }

@@ -1,9 +1,9 @@
-import { ENTRY_WORDS } from '../../src/components/entryWords';
-import { formatClock } from '../../src/domain/durations';
-import type { Instant } from '../../src/domain/records';
-import { nudgedTask } from '../../src/domain/reminders';
-import { elapsedMs } from '../../src/domain/timing';
-import type { Workspace } from '../../src/domain/workspace';
+import { ENTRY_WORDS } from '../../src/components/entry/entryWords';
+import type { Instant } from '../../src/domain/model/records';
+import type { Workspace } from '../../src/domain/model/workspace';
+import { nudgedTask, questionsAt } from '../../src/domain/questions/questions';
+import { formatClock } from '../../src/domain/time/durations';
+import { elapsedMs } from '../../src/domain/timer/timing';
 
 const MOST_PARKED_ROWS = 5;
 const LONGEST_TITLE = 48;
@@ -30,7 +30,7 @@ export const APP_ROWS = [row('Open app', 'open'), row('Quit', 'quit')];
 
 export function menuRows(workspace: Workspace, now: Instant): Row[] {
   const { current, parked } = workspace;
-  const nudged = nudgedTask(workspace, now);
+  const nudged = nudgedTask(questionsAt(workspace, now));
   const groups = [
     nudged
       ? [row(`Go back to “${shorten(nudged.title)}”`, 'pickUp', nudged.id)]

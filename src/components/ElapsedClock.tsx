@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { formatClock } from '../domain/durations';
+import { formatClock } from '../domain/time/durations';
 import { useElapsed } from '../hooks/useElapsed';
 
 /** Bare text for inside a `Text`, so that a tick redraws no styled component. */

@@ -1,17 +1,32 @@
 import { Component, type ReactNode } from 'react';
 
+import type { Log } from '../services/log';
 import { Button } from '../ui/Button';
 import { CalmPage } from './CalmPage';
+import { LogDetails } from './LogDetails';
+
+interface Props {
+  log: Log;
+  children: ReactNode;
+}
 
 interface State {
   hasError: boolean;
+  isLogged: boolean;
 }
 
-export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
-  state: State = { hasError: false };
+const WELL: State = { hasError: false, isLogged: false };
 
-  static getDerivedStateFromError(): State {
+export class ErrorBoundary extends Component<Props, State> {
+  state = WELL;
+
+  static getDerivedStateFromError(): Partial<State> {
     return { hasError: true };
+  }
+
+  componentDidCatch(error: unknown): void {
+    this.props.log.error('drawing a screen', error);
+    this.setState({ isLogged: true });
   }
 
   render(): ReactNode {
@@ -25,8 +40,9 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
           label="Try again"
           kind="primary"
           size="large"
-          onPress={() => this.setState({ hasError: false })}
+          onPress={() => this.setState(WELL)}
         />
+        {this.state.isLogged && <LogDetails />}
       </CalmPage>
     );
   }

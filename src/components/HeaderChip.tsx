@@ -2,20 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsCramped } from '../hooks/useIsCramped';
-import { useAppState } from '../store/context';
+import { useStoreState } from '../hooks/useRuntime';
 import { color } from '../theme/color';
 import { layout } from '../theme/layout';
 import { radius, size, space } from '../theme/metrics';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useIsCramped } from '../ui/windowSize';
 import { ElapsedClock } from './ElapsedClock';
 
 /** On Focus, whether the timer runs. Elsewhere, the current task and its time, leading back. */
 export function HeaderChip({ isOnFocus }: { isOnFocus: boolean }): ReactNode {
   const navigation = useNavigation();
-  const current = useAppState((state) => state.workspace.current);
+  const current = useStoreState((state) => state.workspace.current);
   const isCramped = useIsCramped();
   const isRunning = current?.status === 'active';
   const status = isRunning ? 'Running' : 'Paused';

@@ -2,30 +2,35 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsWide } from '../hooks/useIsWide';
 import { layout } from '../theme/layout';
 import { size, space } from '../theme/metrics';
 import { Backdrop } from '../ui/Backdrop';
 import { FOCUS_LANDING } from '../ui/focusMarks';
 import { Text } from '../ui/Text';
+import { useIsShort, useIsWide } from '../ui/windowSize';
 import { HeaderChip } from './HeaderChip';
-import { Notices } from './notices/Notices';
+import { Questions } from './questions/Questions';
+import { MessageToast } from './toasts/MessageToast';
+import { UndoToast } from './toasts/UndoToast';
 
 interface Props {
   name: 'Focus' | 'Backlog' | 'Stats' | 'Settings';
-  /** The nudge is in view among the children, so it is not asked at the foot. */
-  showsNudge?: boolean;
+  /** What the foot asks. */
+  questions?: ReactNode;
+  hasColumns?: boolean;
   children?: ReactNode;
 }
 
-/** The frame of each tab. Notices take their own room at the foot, so they cover no control. */
+/** The frame of each tab. Toasts and questions take their own room at the foot, so they cover no control. */
 export function Screen({
   name,
-  showsNudge = false,
+  questions = <Questions />,
+  hasColumns,
   children,
 }: Props): ReactNode {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isWide = useIsWide();
+  const isShort = useIsShort();
   const isFocus = name === 'Focus';
   // The tab bar takes the inset on its own side.
   const insets = {
@@ -42,26 +47,32 @@ export function Screen({
         keyboardVerticalOffset={isWide ? top + size.bar : 0}
         style={layout.fill}
       >
-        <View style={[layout.column, styles.header]}>
+        <View
+          style={[
+            layout.column,
+            hasColumns && layout.columns,
+            layout.spreadRow,
+            isShort ? styles.shortHeader : styles.header,
+          ]}
+        >
           <Text {...FOCUS_LANDING} variant="screenName" headingLevel={1}>
             {name}
           </Text>
           <HeaderChip isOnFocus={isFocus} />
         </View>
         <View style={layout.fill}>{children}</View>
-        <Notices showsNudge={showsNudge} />
+        <View aria-live="polite" style={[layout.column, styles.foot]}>
+          <MessageToast />
+          <UndoToast />
+          {questions}
+        </View>
       </KeyboardAvoidingView>
     </Backdrop>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.md,
-    minHeight: size.bar,
-    paddingTop: space.sm,
-  },
+  shortHeader: { minHeight: size.target },
+  header: { minHeight: size.bar, paddingTop: space.sm },
+  foot: { maxHeight: '62%' },
 });

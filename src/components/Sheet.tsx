@@ -2,25 +2,26 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsWide } from '../hooks/useIsWide';
-import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { color } from '../theme/color';
 import { layout } from '../theme/layout';
 import { radius, size, space } from '../theme/metrics';
 import { Appear } from '../ui/Appear';
 import { Button } from '../ui/Button';
+import { Draggable } from '../ui/Draggable';
 import { ModalLayer } from '../ui/ModalLayer';
 import { SectionLabel } from '../ui/SectionLabel';
 import { Touchable } from '../ui/Touchable';
+import { useKeyboardHeight } from '../ui/useKeyboardHeight';
 import { webOnly } from '../ui/webOnly';
-import { MessageToast } from './notices/MessageToast';
+import { useIsWide } from '../ui/windowSize';
+import { MessageToast } from './toasts/MessageToast';
 
 interface Props {
   name: string;
-  /** Escape or the scrim, which can be accidents. */
+  /** Escape, the scrim or a drag, which can be accidents. */
   onClose: () => void;
   onCancel?: () => void;
-  /** Closing would lose something, so a stray tap on the scrim does not. */
+  /** Closing would lose something, so a stray tap or drag does not. */
   hasUnsaved?: boolean;
   children: ReactNode;
 }
@@ -43,6 +44,7 @@ export function Sheet({
   const { top, bottom } = useSafeAreaInsets();
   // It grows but never shrinks, so the field holds still as suggestions come and go.
   const [minHeight, setMinHeight] = useState(0);
+  const dismiss = () => hasUnsaved || onClose();
 
   return (
     <ModalLayer label={name} onClose={onClose}>
@@ -52,7 +54,7 @@ export function Sheet({
           aria-hidden
           accessible={false}
           tabIndex={-1}
-          onPress={() => hasUnsaved || onClose()}
+          onPress={dismiss}
           style={layout.fill}
         />
       </Appear>
@@ -63,32 +65,42 @@ export function Sheet({
           { paddingTop: top + space.xl, paddingBottom: keyboardHeight },
         ]}
       >
-        <Appear
-          rises
-          style={[
-            styles.panel,
-            isWide && styles.dialog,
-            { paddingBottom: bottom },
-          ]}
-        >
-          {!isWide && <View style={styles.handle} />}
-          <View style={styles.header}>
-            <SectionLabel style={layout.shrink}>{name}</SectionLabel>
-            <Button label="Cancel" kind="ghost" onPress={onCancel} />
-          </View>
-          <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll}>
-            <View
-              style={[styles.content, { minHeight }]}
-              onLayout={({ nativeEvent }) =>
-                setMinHeight(Math.floor(nativeEvent.layout.height))
-              }
+        <Appear rises style={[layout.shrink, isWide && styles.dialogWidth]}>
+          <Draggable
+            axis="y"
+            onForward={dismiss}
+            grip={
+              <View testID="grip">
+                {!isWide && <View style={styles.handle} />}
+                <View style={styles.header}>
+                  <SectionLabel style={layout.shrink}>{name}</SectionLabel>
+                  <Button label="Cancel" kind="ghost" onPress={onCancel} />
+                </View>
+              </View>
+            }
+            style={[
+              styles.panel,
+              isWide && styles.dialog,
+              { paddingBottom: bottom },
+            ]}
+          >
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroll}
             >
-              {children}
+              <View
+                style={[styles.content, { minHeight }]}
+                onLayout={({ nativeEvent }) =>
+                  setMinHeight(Math.floor(nativeEvent.layout.height))
+                }
+              >
+                {children}
+              </View>
+            </ScrollView>
+            <View style={layout.column}>
+              <MessageToast />
             </View>
-          </ScrollView>
-          <View style={layout.column}>
-            <MessageToast />
-          </View>
+          </Draggable>
         </Appear>
       </View>
     </ModalLayer>
@@ -101,21 +113,22 @@ const styles = StyleSheet.create({
   centred: { justifyContent: 'center', alignItems: 'center' },
   panel: {
     flexShrink: 1,
-    paddingTop: space.sm,
     backgroundColor: color.groundRaised,
     borderColor: color.border,
     borderTopWidth: size.hairline,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
+  dialogWidth: { width: size.dialog },
   dialog: {
-    width: size.dialog,
+    paddingTop: space.sm,
     borderWidth: size.hairline,
     borderRadius: radius.card,
     marginBottom: space.xl,
   },
   handle: {
     alignSelf: 'center',
+    marginTop: space.sm,
     width: space.xxl,
     height: space.xs,
     borderRadius: radius.pill,

@@ -2,33 +2,42 @@ import { useNavigation } from '@react-navigation/native';
 import { useId, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { Task } from '../domain/records';
-import { layout } from '../theme/layout';
+import type { Task } from '../domain/model/records';
 import { radius, size } from '../theme/metrics';
-import { Icon } from '../ui/Icon';
+import type { TextVariant } from '../theme/typography';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { webOnly } from '../ui/webOnly';
 
 interface Props {
   task: Task;
+  /** Above the title. */
+  lead?: ReactNode;
   /** What `children` show, for a phone's screen reader. */
   spokenDetails?: string;
+  titleVariant?: TextVariant;
   titleLines?: number;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-/** A row's title and details. Pressing it opens Task edit. */
+/** A task's title and details. Pressing it opens Task edit. */
 export function TaskSummary({
   task,
+  lead,
   spokenDetails,
+  titleVariant = 'strong',
   titleLines,
   style,
   children,
 }: Props): ReactNode {
   const navigation = useNavigation();
   const detailsId = useId();
+  const title = (
+    <Text variant={titleVariant} isUserText numberOfLines={titleLines}>
+      {task.title}
+    </Text>
+  );
   return (
     <Touchable
       aria-label={`Edit ${task.title}`}
@@ -37,17 +46,8 @@ export function TaskSummary({
       onPress={() => navigation.navigate('TaskEdit', { taskId: task.id })}
       style={[styles.summary, style]}
     >
-      <View style={layout.row}>
-        <Text
-          variant="strong"
-          isUserText
-          numberOfLines={titleLines}
-          style={layout.shrink}
-        >
-          {task.title}
-        </Text>
-        <Icon name="edit" size={size.iconSmall} />
-      </View>
+      {lead}
+      {title}
       <View id={detailsId}>{children}</View>
     </Touchable>
   );

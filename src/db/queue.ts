@@ -1,8 +1,10 @@
 import { ClosedDatabaseError, type Sql } from './sql';
 
-export type Queue = <Result>(
-  job: (sql: Sql) => Promise<Result>,
-) => Promise<Result>;
+export interface Queue {
+  <Result>(job: (sql: Sql) => Promise<Result>): Promise<Result>;
+  /** Settles when every job so far has ended, however it went. */
+  idle(): Promise<void>;
+}
 
 /**
  * Runs jobs one at a time, once the database is open. expo-sqlite's own
@@ -13,8 +15,14 @@ export function createQueue(
   opened: Promise<Sql>,
   reopen: () => Promise<Sql>,
 ): Queue {
-  let tail: Promise<unknown> = Promise.resolve();
-  return (job) => {
+  // Each job's caller hears of its error, so the next job need not.
+  const ended = (work: Promise<unknown>) =>
+    Promise.allSettled([work]).then(() => {});
+  let tail = ended(opened);
+
+  function enqueue<Result>(
+    job: (sql: Sql) => Promise<Result>,
+  ): Promise<Result> {
     const result = tail
       .then(() => opened)
       .then(job)
@@ -24,7 +32,9 @@ export function createQueue(
         opened = Promise.resolve(sql);
         return job(sql);
       });
-    tail = result.catch(() => {});
+    tail = ended(result);
     return result;
-  };
+  }
+
+  return Object.assign(enqueue, { idle: () => tail });
 }

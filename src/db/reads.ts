@@ -4,12 +4,12 @@ import {
   type Instant,
   type Records,
   type Settings,
-} from '../domain/records';
+} from '../domain/model/records';
 import {
   applyChange,
   EMPTY_WORKSPACE,
   type Workspace,
-} from '../domain/workspace';
+} from '../domain/model/workspace';
 import type { Sql } from './sql';
 import * as tables from './tables';
 

@@ -8,8 +8,27 @@ export interface Sql {
   query<Row>(statement: string, params?: SqlValue[]): Promise<Row[]>;
 }
 
+/** SQLite could not do what it was asked, as against a fault in the app. */
+export class StorageError extends Error {
+  name = 'StorageError';
+}
+
 /** The system closed the connection, which rolled back any transaction on it. */
-export class ClosedDatabaseError extends Error {}
+export class ClosedDatabaseError extends StorageError {}
+
+/** Each platform's driver throws something different. */
+export function withStorageErrors(sql: Sql): Sql {
+  function rethrow(error: unknown): never {
+    throw error instanceof StorageError
+      ? error
+      : new StorageError(String(error));
+  }
+  return {
+    exec: (statements) => sql.exec(statements).catch(rethrow),
+    query: <Row>(statement: string, params?: SqlValue[]) =>
+      sql.query<Row>(statement, params).catch(rethrow),
+  };
+}
 
 export async function inTransaction<Result>(
   sql: Sql,
@@ -22,7 +41,7 @@ export async function inTransaction<Result>(
     return result;
   } catch (error) {
     // SQLite rolls back by itself after some errors, and then refuses ours.
-    await sql.exec('ROLLBACK').catch(() => {});
+    await Promise.allSettled([sql.exec('ROLLBACK')]);
     throw error;
   }
 }

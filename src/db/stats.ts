@@ -1,4 +1,4 @@
-import type { Instant } from '../domain/records';
+import type { Instant } from '../domain/model/records';
 import {
   chartStart,
   periodBounds,
@@ -7,7 +7,7 @@ import {
   type Period,
   type Span,
   type Stats,
-} from '../domain/stats';
+} from '../domain/stats/stats';
 import { LIVE_SESSION, LIVE_SWITCH } from './reads';
 import type { Sql } from './sql';
 

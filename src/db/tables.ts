@@ -1,4 +1,4 @@
-import type { Session, Settings, Switch, Task } from '../domain/records';
+import type { Session, Settings, Switch, Task } from '../domain/model/records';
 import type { Sql } from './sql';
 
 const ROWS_PER_STATEMENT = 2000;

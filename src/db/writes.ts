@@ -1,5 +1,5 @@
-import type { Change } from '../domain/rule';
-import type { Workspace } from '../domain/workspace';
+import type { Change } from '../domain/model/change';
+import { applyChange, type Workspace } from '../domain/model/workspace';
 import { readWorkspace } from './reads';
 import { inTransaction, type Sql } from './sql';
 import * as tables from './tables';
@@ -20,20 +20,28 @@ async function write(
   }
 }
 
-export function saveChange(sql: Sql, change: Change): Promise<void> {
-  return inTransaction(sql, () => write(sql, change));
+async function replaceEverything(sql: Sql, records: Change): Promise<void> {
+  // Random ids touch index pages all over the file, so for this job they are kept in memory.
+  await sql.exec('PRAGMA cache_size = -131072');
+  await sql.exec(
+    'DELETE FROM switches; DELETE FROM sessions; DELETE FROM tasks; DELETE FROM settings',
+  );
+  await write(sql, records);
+  await sql.exec('PRAGMA cache_size = -2000');
 }
 
-/** Reads the new workspace before committing, so the screen and the file cannot part ways. */
-export function replaceRecords(sql: Sql, records: Change): Promise<Workspace> {
+/** Gives the workspace as it now is. It is known before the commit, so the screen and the file cannot part ways. */
+export function saveChange(
+  sql: Sql,
+  before: Workspace,
+  change: Change,
+): Promise<Workspace> {
   return inTransaction(sql, async () => {
-    // Random ids touch index pages all over the file, so for this job they are kept in memory.
-    await sql.exec('PRAGMA cache_size = -131072');
-    await sql.exec(
-      'DELETE FROM switches; DELETE FROM sessions; DELETE FROM tasks; DELETE FROM settings',
-    );
-    await write(sql, records);
-    await sql.exec('PRAGMA cache_size = -2000');
-    return readWorkspace(sql);
+    if (change.replacesEverything) {
+      await replaceEverything(sql, change);
+      return readWorkspace(sql);
+    }
+    await write(sql, change);
+    return applyChange(before, change);
   });
 }

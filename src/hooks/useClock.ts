@@ -1,11 +1,12 @@
 import { useSyncExternalStore } from 'react';
 
-import { MINUTE } from '../domain/durations';
-import type { Instant } from '../domain/records';
-import { onTick } from '../services/ticker';
+import type { Instant } from '../domain/model/records';
+import { MINUTE } from '../domain/time/durations';
+import { useRuntime } from './useRuntime';
 
 /** Redraws only when what `read` makes of the time changes. */
 export function useClock<Value>(read: (now: Instant) => Value): Value {
+  const { onTick } = useRuntime().services.clock;
   return useSyncExternalStore(onTick, () => read(Date.now()));
 }
 

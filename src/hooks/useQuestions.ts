@@ -1,30 +1,23 @@
 import { useMemo } from 'react';
 
-import { openDueReminders, type Reminder } from '../domain/reminders';
-import { isLongSession } from '../domain/timing';
-import { useAppState } from '../store/context';
+import {
+  possibleQuestions,
+  questionsAt,
+  type Question,
+} from '../domain/questions/questions';
 import { useClock } from './useClock';
+import { useStoreState } from './useRuntime';
 
-export interface Questions {
-  /** "Still on this?" */
-  isForgotten: boolean;
-  /** Unanswered reminders whose time has come. */
-  due: Reminder[];
-}
-
-/** What every tab has to ask at its foot. */
-export function useQuestions(): Questions {
-  const workspace = useAppState((state) => state.workspace);
-  const promptedId = useAppState((state) => state.promptedId);
-  const reminders = useMemo(
-    () => openDueReminders(workspace, promptedId),
-    [workspace, promptedId],
+/** Worked out again only when the records change, or a question arises or lapses. */
+export function useQuestions(): Question[] {
+  const workspace = useStoreState((state) => state.workspace);
+  const turns = useMemo(
+    () =>
+      possibleQuestions(workspace).flatMap(({ from, until }) => [from, until]),
+    [workspace],
   );
-  const firstAhead = useClock((now) =>
-    reminders.findIndex(({ fireAt }) => fireAt > now),
+  const lastTurn = useClock((now) =>
+    turns.reduce((last, turn) => (turn <= now && turn > last ? turn : last), 0),
   );
-  return {
-    isForgotten: useClock((now) => isLongSession(workspace.session, now)),
-    due: firstAhead < 0 ? reminders : reminders.slice(0, firstAhead),
-  };
+  return useMemo(() => questionsAt(workspace, lastTurn), [workspace, lastTurn]);
 }

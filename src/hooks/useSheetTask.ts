@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 
-import type { Task } from '../domain/records';
-import type { Workspace } from '../domain/workspace';
-import { useAppState } from '../store/context';
+import type { Task } from '../domain/model/records';
+import type { Workspace } from '../domain/model/workspace';
+import { useStoreState } from './useRuntime';
 
 /** The task that a sheet is about, and the way to close it. It closes by itself if the task goes. */
 export function useSheetTask(
   find: (workspace: Workspace) => Task | null | undefined,
 ): [task: Task | null, close: () => void] {
   const navigation = useNavigation();
-  const task = useAppState(({ workspace }) => find(workspace) ?? null);
-  const isGone = useAppState(({ phase }) => phase.name === 'ready') && !task;
+  const task = useStoreState(({ workspace }) => find(workspace) ?? null);
+  const isGone = useStoreState(({ phase }) => phase.name === 'ready') && !task;
 
   const close = useCallback(() => {
     if (navigation.isFocused()) navigation.goBack();

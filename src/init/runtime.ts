@@ -3,58 +3,39 @@ import { AppState } from 'react-native';
 import { migrate, NewerDatabaseError } from '../db/migrations';
 import { createQueue } from '../db/queue';
 import { readWorkspace } from '../db/reads';
-import type { Sql } from '../db/sql';
+import { withStorageErrors, type Sql } from '../db/sql';
+import { timerOrigin } from '../domain/timer/timing';
 import type { Services } from '../services/types';
-import {
-  createBacklogActions,
-  type BacklogActions,
-} from '../store/actions/backlog';
-import {
-  createClosingActions,
-  type ClosingActions,
-} from '../store/actions/closing';
-import { createDataActions, type DataActions } from '../store/actions/data';
+import { createBacklogActions } from '../store/actions/backlog';
+import { createClosingActions } from '../store/actions/closing';
+import { createDataActions } from '../store/actions/data';
 import { createIncomingActions } from '../store/actions/incoming';
-import { createTimerActions, type TimerActions } from '../store/actions/timer';
-import type { Core } from '../store/core';
-import { createDraftStore, type DraftStore } from '../store/drafts';
+import { createTimerActions } from '../store/actions/timer';
+import type { ActionTools } from '../store/actions/tools';
+import { createDraftStore } from '../store/drafts';
 import { expireToasts } from '../store/expiry';
 import { createHistoryLoader } from '../store/historyLoader';
-import { createAppStore, type AppStore } from '../store/state';
+import type { Actions, Runtime } from '../store/runtime';
+import { createAppStore } from '../store/state';
 import { createSystemSync, type SystemSync } from '../store/systemSync';
-import { createWriter, type Writer } from '../store/writer';
-
-export type Actions = TimerActions &
-  ClosingActions &
-  BacklogActions &
-  DataActions &
-  Pick<Writer, 'watchClock'> &
-  Pick<SystemSync, 'askPermission'>;
-
-/** The whole app but its screens. */
-export interface Runtime {
-  store: AppStore;
-  drafts: DraftStore;
-  actions: Actions;
-  services: Services;
-  /** Settles when everything queued has been written, or has failed. */
-  finishWrites(): Promise<void>;
-  stop(): void;
-}
+import { createWriter } from '../store/writer';
 
 /** Starts opening the database at once. Actions taken before it is open wait their turn. */
 export function startRuntime(services: Services): Runtime {
+  const { clock, log } = services;
   const store = createAppStore();
-  const drafts = createDraftStore(services.draftStorage);
+  const drafts = createDraftStore(services);
 
-  const finishWrites = () => queue(async () => {}).catch(() => {});
+  const finishWrites = () => queue.idle();
 
   async function connect(): Promise<Sql> {
-    const sql = await services.openDatabase({
-      onElsewhere: (moveHere) =>
-        store.setState({ phase: { name: 'elsewhere', moveHere } }),
-      finishWrites,
-    });
+    const sql = withStorageErrors(
+      await services.openDatabase({
+        onElsewhere: (moveHere) =>
+          store.setState({ phase: { name: 'elsewhere', moveHere } }),
+        finishWrites,
+      }),
+    );
     await migrate(sql);
     return sql;
   }
@@ -74,7 +55,7 @@ export function startRuntime(services: Services): Runtime {
   const writer = createWriter({
     store,
     queue,
-    newId: services.newId,
+    services,
     onCommitted: (cause) => void sync.run(cause),
   });
   const sync: SystemSync = createSystemSync(
@@ -82,7 +63,7 @@ export function startRuntime(services: Services): Runtime {
     services,
     writer.commitQuietly,
   );
-  const core: Core = {
+  const tools: ActionTools = {
     ...writer,
     store,
     drafts,
@@ -90,47 +71,51 @@ export function startRuntime(services: Services): Runtime {
     queue,
     sync,
     finishWrites,
-    loadHistory: createHistoryLoader(store, queue),
-    feel: () => void services.lightTap().catch(() => {}),
+    loadHistory: createHistoryLoader(store, queue, log),
+    confirmByTouch: () => void services.lightTap().catch(log.caught('tapping')),
   };
 
   const actions: Actions = {
-    ...createTimerActions(core),
-    ...createClosingActions(core),
-    ...createBacklogActions(core),
-    ...createDataActions(core),
-    watchClock: writer.watchClock,
+    ...createTimerActions(tools),
+    ...createClosingActions(tools),
+    ...createBacklogActions(tools),
+    ...createDataActions(tools),
     askPermission: sync.askPermission,
   };
-  const incoming = createIncomingActions(core, actions);
+  const incoming = createIncomingActions(tools, actions);
 
-  async function arrive(): Promise<void> {
+  async function catchUp(): Promise<void> {
     // Any turn in the queue first follows a clock that was set back.
     await writer.commitQuietly(() => null);
-    await sync.run('arrival');
+    await sync.run('catchUp');
   }
 
   opened.then(
-    () => Promise.all([arrive(), core.loadHistory()]),
-    (error) =>
+    () => Promise.all([catchUp(), tools.loadHistory()]),
+    (error) => {
+      log.error('opening the database', error);
       store.setState({
         phase: {
           name: error instanceof NewerDatabaseError ? 'newer' : 'unreadable',
         },
-      }),
+      });
+    },
   );
 
   const foreground = AppState.addEventListener(
     'change',
-    (state) => state === 'active' && void arrive(),
+    (state) => state === 'active' && void catchUp(),
   );
   const stops = [
     () => foreground.remove(),
     sync.stop,
+    clock.stop,
+    clock.onBeat(writer.watchClock),
     expireToasts(store),
     services.reminders.onAnswer(incoming.answerReminder),
     services.onLink(incoming.openLink),
     store.subscribe(({ phase, workspace }) => {
+      clock.alignTicks(timerOrigin(workspace) ?? 0);
       const hadCurrentTask = workspace.current !== null;
       if (
         phase.name === 'ready' &&

@@ -6,9 +6,9 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { useRuntime } from '../hooks/useRuntime';
 import { SwitchSheet } from '../screens/switch/SwitchSheet';
 import { TaskEditSheet } from '../screens/taskEdit/TaskEditSheet';
-import { useRuntime } from '../store/context';
 import { color } from '../theme/color';
 import { motion } from '../theme/metrics';
 import { linking, type RootRoutes } from './routes';

@@ -2,13 +2,13 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { useIsWide } from '../hooks/useIsWide';
 import { color } from '../theme/color';
 import { size, space } from '../theme/metrics';
 import { Icon } from '../ui/Icon';
 import type { IconName } from '../ui/iconPaths';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useIsShort, useIsWide } from '../ui/windowSize';
 import type { TabRoutes } from './routes';
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
@@ -24,6 +24,7 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactNode {
   const isWide = useIsWide();
+  const isShort = useIsShort();
   const edge = isWide
     ? [styles.top, { paddingTop: insets.top }]
     : [styles.bottom, { paddingBottom: insets.bottom }];
@@ -43,6 +44,7 @@ export function TabBar({
               onPress={() => navigation.navigate(name)}
               style={[
                 styles.tab,
+                isShort && styles.shortTab,
                 isWide && styles.wideTab,
                 isWide && isSelected && styles.underlined,
               ]}
@@ -81,6 +83,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     outlineOffset: -size.outline,
   },
+  shortTab: { height: size.control, gap: 0 },
   wideTab: {
     flexDirection: 'row',
     gap: space.sm,

@@ -3,9 +3,10 @@ import { useNavigationState } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
-import { useIsWide } from '../hooks/useIsWide';
+import { useRuntime } from '../hooks/useRuntime';
 import { FocusScreen } from '../screens/focus/FocusScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { useIsWide } from '../ui/windowSize';
 import { lazyScreen } from './lazyScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -33,7 +34,8 @@ function WhileShown({
   const isShown = useNavigationState(
     (state) => state.routes[state.index]?.name === name,
   );
-  return isShown && <ErrorBoundary>{children}</ErrorBoundary>;
+  const { log } = useRuntime().services;
+  return isShown && <ErrorBoundary log={log}>{children}</ErrorBoundary>;
 }
 
 export function Tabs(): ReactNode {

@@ -2,7 +2,7 @@ import { invoke } from '@tauri-apps/api/core';
 import { emitTo } from '@tauri-apps/api/event';
 import { getCurrentWebviewWindow } from '@tauri-apps/api/webviewWindow';
 
-import type { Workspace } from '../domain/workspace';
+import type { Workspace } from '../domain/model/workspace';
 import type { Answer } from './reminders/types';
 
 export type WindowLabel = 'main' | 'popover';

@@ -1,7 +1,7 @@
 import { AppState, Linking } from 'react-native';
 
-import { FOCUS_LINK } from '../domain/liveActivity';
-import { onOngoingTap } from './ongoingNotification';
+import { FOCUS_LINK } from '../domain/timer/liveActivity';
+import { onOngoingTap } from './liveActivity/ongoingNotification';
 
 export function onPhoneLink(listener: (link: string) => unknown): () => void {
   let launchLink: string | null = null;

@@ -1,14 +1,17 @@
 import { invoke } from '@tauri-apps/api/core';
 import { disable, enable, isEnabled } from '@tauri-apps/plugin-autostart';
 
+import { on } from './desktopShell';
 import { desktopFiles } from './files/desktop';
-import { pageBasics } from './pageBasics';
+import { createPageBasics } from './pageBasics';
 import { createDesktopReminders } from './reminders/desktop';
 import type { Services } from './types';
 
 export function createServices(): Services {
+  const basics = createPageBasics();
+  on('heartbeat', basics.clock.beat);
   return {
-    ...pageBasics,
+    ...basics,
     async openDatabase() {
       await invoke('sql_open');
       return {
@@ -17,7 +20,7 @@ export function createServices(): Services {
           invoke('sql_query', { statement, params }),
       };
     },
-    reminders: createDesktopReminders(),
+    reminders: createDesktopReminders(basics),
     // The menu bar always shows the time.
     liveActivity: null,
     files: desktopFiles,

@@ -4,28 +4,31 @@ import { defaultDatabaseDirectory } from 'expo-sqlite';
 import { AppState, Platform } from 'react-native';
 
 import { excludeFromBackup } from '../../modules/backup-exclusion';
-import { createNativeLiveActivity } from '../../modules/live-activity';
+import { createClock } from './clock/clock';
+import { refreshTimeZone } from './clock/timeZone';
 import { openExpoSqlite } from './expoSqlite';
 import { phoneDraftStorage, phoneFiles } from './files/phone';
-import { ongoingNotification } from './ongoingNotification';
+import { createDynamicIsland } from './liveActivity/dynamicIsland';
+import { ongoingNotification } from './liveActivity/ongoingNotification';
+import { createLog } from './log';
 import { onPhoneLink } from './phoneLinks';
 import { createPhoneReminders } from './reminders/phone';
-import { refreshTimeZone } from './timeZone';
 import type { Services } from './types';
 
 export function createServices(): Services {
   // Before any other listener, so that all of them see the new zone.
   AppState.addEventListener('change', refreshTimeZone);
+  const log = createLog(phoneDraftStorage);
   return {
+    clock: createClock(),
+    log,
     async openDatabase() {
       await excludeFromBackup(defaultDatabaseDirectory);
       return openExpoSqlite();
     },
-    reminders: createPhoneReminders(),
+    reminders: createPhoneReminders(log),
     liveActivity:
-      Platform.OS === 'android'
-        ? ongoingNotification
-        : createNativeLiveActivity(),
+      Platform.OS === 'android' ? ongoingNotification : createDynamicIsland(),
     files: phoneFiles,
     draftStorage: phoneDraftStorage,
     lightTap: () => impactAsync(ImpactFeedbackStyle.Light),

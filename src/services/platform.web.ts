@@ -1,16 +1,17 @@
 import { openBrowserDatabase } from './browserDatabase';
 import { browserFiles } from './files/browser';
-import { pageBasics } from './pageBasics';
+import { createTabTitle } from './liveActivity/tabTitle';
+import { createPageBasics } from './pageBasics';
 import { createBrowserReminders } from './reminders/browser';
-import { createTabTitle } from './tabTitle';
 import type { Services } from './types';
 
 export function createServices(): Services {
+  const basics = createPageBasics();
   return {
-    ...pageBasics,
+    ...basics,
     openDatabase: openBrowserDatabase,
-    reminders: createBrowserReminders(),
-    liveActivity: createTabTitle(),
+    reminders: createBrowserReminders(basics),
+    liveActivity: createTabTitle(basics.clock),
     files: browserFiles,
   };
 }

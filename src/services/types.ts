@@ -1,7 +1,9 @@
 import type { StateStorage } from 'zustand/middleware';
 
 import type { Sql } from '../db/sql';
-import type { LiveActivityState } from '../domain/liveActivity';
+import type { LiveActivityState } from '../domain/timer/liveActivity';
+import type { Clock } from './clock/clock';
+import type { Log } from './log';
 import type { Reminders } from './reminders/types';
 
 /** How one browser tab gives the database to another. */
@@ -33,8 +35,13 @@ export interface Files {
   pick(): Promise<PickedFile | null>;
 }
 
+/** What the other services are built on. */
+export type Basics = Pick<Services, 'clock' | 'log'>;
+
 /** Everything that differs between phone, browser, desktop and tests. */
 export interface Services {
+  clock: Clock;
+  log: Log;
   openDatabase(handover: Handover): Promise<Sql>;
   reminders: Reminders;
   /** Null where the platform has none. */

@@ -1,17 +1,17 @@
-import { liveActivityState } from '../domain/liveActivity';
-import type { LiveActivity } from '../services/types';
+import { liveActivityState } from '../domain/timer/liveActivity';
+import type { Services } from '../services/types';
 import type { AppStore } from './state';
 
 /** Gives a function that makes the live activity match what is stored. */
 export function createActivitySync(
   store: AppStore,
-  activity: LiveActivity | null,
-): (isArriving: boolean) => Promise<void> {
+  { liveActivity: activity, log }: Services,
+): (isSystemUnknown: boolean) => Promise<void> {
   // Undefined while unknown: an activity may have outlived the last run, or expired since.
   let shown: string | null | undefined;
 
-  return async (isArriving) => {
-    if (isArriving) shown = undefined;
+  return async (isSystemUnknown) => {
+    if (isSystemUnknown) shown = undefined;
     const state = liveActivityState(store.getState().workspace, Date.now());
     // A paused timer's origin moves with the clock, which is no change on screen.
     const content =
@@ -26,8 +26,9 @@ export function createActivitySync(
       else if (shown) await activity.update(state);
       else await activity.start(state);
       shown = content;
-    } catch {
-      // Unsupported or refused shows nothing, and is no error.
+    } catch (error) {
+      // Unsupported or refused shows nothing, and the user is not troubled with it.
+      log.error('showing the live activity', error);
       shown = undefined;
     }
   };

@@ -5,7 +5,8 @@ import {
 } from 'zustand/middleware';
 import { createStore, type Mutate, type StoreApi } from 'zustand/vanilla';
 
-import type { DueChoice } from '../domain/dueTimes';
+import type { DueChoice } from '../domain/due/dueTimes';
+import type { Services } from '../services/types';
 
 /** What the user has typed and not yet saved. It outlives screens and reloads. */
 export interface Drafts {
@@ -38,14 +39,25 @@ export const NO_DRAFTS: Drafts = {
   hadCurrentTask: false,
 };
 
-export function createDraftStore(storage: StateStorage): DraftStore {
+/** More than every field can hold. Drawing such a draft would freeze each launch. */
+const MOST_STORED = 100_000;
+
+export function createDraftStore({
+  draftStorage: storage,
+  log,
+}: Services): DraftStore {
   const forgiving: StateStorage = {
     ...storage,
+    getItem(key) {
+      const stored = storage.getItem(key) as string | null;
+      return stored && stored.length <= MOST_STORED ? stored : null;
+    },
     setItem(key, value) {
       try {
         storage.setItem(key, value);
-      } catch {
+      } catch (error) {
         // A full disk must not stop the typing.
+        log.error('keeping a draft', error);
       }
     },
   };

@@ -1,11 +1,11 @@
-import { SECOND } from '../domain/durations';
-import { NO_TASK_REFERENCES, type AppState, type AppStore } from './state';
+import { SECOND } from '../domain/time/durations';
+import { NO_TASK_REFERENCES, type AppStore, type StoreState } from './state';
 
 interface Passing {
-  key: keyof AppState;
+  key: keyof StoreState;
   lifeMs: number;
   gone: unknown;
-  isHeld?(state: AppState): boolean;
+  isHeld?(state: StoreState): boolean;
 }
 
 const PASSING_STATE: Passing[] = [

@@ -1,6 +1,10 @@
 import type { Queue } from '../db/queue';
 import { readFinished } from '../db/reads';
-import { rememberTitle, type TitleHistory } from '../domain/titleHistory';
+import {
+  rememberTitle,
+  type TitleHistory,
+} from '../domain/titles/titleHistory';
+import type { Log } from '../services/log';
 import type { AppStore } from './state';
 
 const PAGE_SIZE = 500;
@@ -12,6 +16,7 @@ const PAGE_SIZE = 500;
 export function createHistoryLoader(
   store: AppStore,
   queue: Queue,
+  log: Log,
 ): () => Promise<void> {
   return async () => {
     const titles: TitleHistory = new Map();
@@ -19,9 +24,10 @@ export function createHistoryLoader(
     let position = Number.MAX_SAFE_INTEGER;
     for (;;) {
       // Suggestions are a convenience: a failed read leaves them incomplete.
-      const page = await queue((sql) =>
-        readFinished(sql, position, PAGE_SIZE),
-      ).catch(() => []);
+      const page =
+        (await queue((sql) => readFinished(sql, position, PAGE_SIZE)).catch(
+          log.caught('reading titles'),
+        )) ?? [];
       const isSuperseded = store.getState().history.titles !== titles;
       if (isSuperseded) return;
       for (const { title, completedAt } of page)

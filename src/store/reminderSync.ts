@@ -2,8 +2,8 @@ import {
   planReminders,
   reminderKind,
   type Reminder,
-} from '../domain/reminders';
-import type { Reminders } from '../services/reminders/types';
+} from '../domain/reminders/reminders';
+import type { Services } from '../services/types';
 import type { AppStore } from './state';
 
 export interface ReminderReport {
@@ -16,8 +16,8 @@ export interface ReminderReport {
 /** Gives a function that makes the system's notifications match what is stored. */
 export function createReminderSync(
   store: AppStore,
-  reminders: Reminders,
-): (isAllowed: boolean, isArriving: boolean) => Promise<ReminderReport> {
+  { reminders, log }: Services,
+): (isAllowed: boolean, isSystemUnknown: boolean) => Promise<ReminderReport> {
   /** The content that each reminder was scheduled with. */
   const armed = new Map<string, string>();
 
@@ -32,22 +32,26 @@ export function createReminderSync(
       : reminders.scheduleDue(task.title, fireAt, id);
   }
 
-  return async (isAllowed, isArriving) => {
+  return async (isAllowed, isSystemUnknown) => {
     // Everything is armed again: a force-stop wipes Android's alarms but not its list of them.
-    if (isArriving) armed.clear();
+    if (isSystemUnknown) armed.clear();
     const heldIds = new Set((await reminders.heldIds()).filter(reminderKind));
-    const { workspace, promptedId } = store.getState();
-    const { ahead, passed } = planReminders(workspace, promptedId, Date.now());
+    const { workspace } = store.getState();
+    const { ahead, passed } = planReminders(workspace, Date.now());
     const wanted = new Set(
       isAllowed ? [...ahead, ...passed].map(({ id }) => id) : [],
     );
     let hadError = false;
+    function noteError(error: unknown): void {
+      log.error('scheduling a reminder', error);
+      hadError = true;
+    }
 
     for (const id of heldIds) {
       if (wanted.has(id)) continue;
       heldIds.delete(id);
       armed.delete(id);
-      await reminders.cancel(id).catch(() => (hadError = true));
+      await reminders.cancel(id).catch(noteError);
     }
 
     for (const reminder of isAllowed ? ahead : []) {
@@ -55,7 +59,7 @@ export function createReminderSync(
       const content = JSON.stringify([fireAt, task.title, task.note]);
       const isArmed = heldIds.has(id) && armed.get(id) === content;
       if (isArmed || fireAt <= Date.now()) continue;
-      if (await schedule(reminder).catch(() => null)) {
+      if (await schedule(reminder).catch(noteError)) {
         heldIds.add(id);
         armed.set(id, content);
       } else {

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Task } from '../domain/records';
-import type { TitleHistory } from '../domain/titleHistory';
-import { EMPTY_WORKSPACE, type Workspace } from '../domain/workspace';
+import type { Task } from '../domain/model/records';
+import { EMPTY_WORKSPACE, type Workspace } from '../domain/model/workspace';
+import type { TitleHistory } from '../domain/titles/titleHistory';
 import type { Permission } from '../services/reminders/types';
 
 export type Phase =
@@ -15,7 +15,7 @@ export interface Undoable {
   status: Task['status'];
 }
 
-export interface AppState {
+export interface StoreState {
   phase: Phase;
   /** Only ever what has been committed. */
   workspace: Workspace;
@@ -32,36 +32,31 @@ export interface AppState {
   isUndoHeld: boolean;
   /** The parked task that Focus offers after Done. */
   offeredId: string | null;
-  /** The backlog task whose due prompt is on screen. */
-  promptedId: string | null;
   /** The backlog task to scroll to and mark. */
   highlighted: { taskId: string } | null;
   /** A tab that the navigator should show next. */
   destination: 'Focus' | 'Backlog' | null;
 }
 
-export type AppStore = StoreApi<AppState>;
+export type AppStore = StoreApi<StoreState>;
 
 /** What refers to particular tasks, and so goes when all data is replaced. */
 export const NO_TASK_REFERENCES = {
   undoables: [],
   offeredId: null,
-  promptedId: null,
   highlighted: null,
-} satisfies Partial<AppState>;
+} satisfies Partial<StoreState>;
 
-export function problem(
-  text = "Couldn't save — try again",
-): Pick<AppState, 'message'> {
+export function problem(text: string): Pick<StoreState, 'message'> {
   return { message: { text, isProblem: true } };
 }
 
-export function confirmation(text: string): Pick<AppState, 'message'> {
+export function confirmation(text: string): Pick<StoreState, 'message'> {
   return { message: { text, isProblem: false } };
 }
 
 export function createAppStore(): AppStore {
-  return createStore<AppState>(() => ({
+  return createStore<StoreState>(() => ({
     ...NO_TASK_REFERENCES,
     phase: { name: 'opening' },
     workspace: EMPTY_WORKSPACE,

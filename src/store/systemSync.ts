@@ -1,14 +1,13 @@
-import { SECOND } from '../domain/durations';
-import { recordNotificationIds } from '../domain/reminders';
-import type { Rule } from '../domain/rule';
+import type { Rule } from '../domain/model/rule';
+import { recordNotificationIds } from '../domain/reminders/reminders';
+import { SECOND } from '../domain/time/durations';
 import type { Services } from '../services/types';
-import { wakeAt } from '../services/wallClock';
 import { createActivitySync } from './activitySync';
 import { createReminderSync } from './reminderSync';
 import type { AppStore } from './state';
 
-/** `arrival` is a launch, a return to the foreground or a clock set back: the system's side is then unknown. */
-export type SyncCause = 'action' | 'arrival' | 'upkeep';
+/** `catchUp` is a launch, a return to the foreground or a clock set back: the system's side is then unknown. */
+export type SyncCause = 'action' | 'catchUp' | 'upkeep';
 
 export interface SystemSync {
   /** Brings reminders and the live activity in line with what is stored. It never rejects. */
@@ -19,11 +18,12 @@ export interface SystemSync {
 
 export function createSystemSync(
   store: AppStore,
-  { reminders, liveActivity }: Services,
+  services: Services,
   commitQuietly: (rule: Rule) => Promise<void>,
 ): SystemSync {
-  const syncReminders = createReminderSync(store, reminders);
-  const syncActivity = createActivitySync(store, liveActivity);
+  const { reminders, clock, log } = services;
+  const syncReminders = createReminderSync(store, services);
+  const syncActivity = createActivitySync(store, services);
   let asking: 'not yet' | 'waiting' | 'answered' = 'not yet';
   let cancelTopUp = () => {};
   let isStopped = false;
@@ -32,7 +32,7 @@ export function createSystemSync(
     const permission = await reminders.permissionStatus();
     const { heldIds, ahead, hadError } = await syncReminders(
       permission === 'granted',
-      causes.has('arrival'),
+      causes.has('catchUp'),
     );
     const wasRefused =
       asking === 'answered'
@@ -45,7 +45,7 @@ export function createSystemSync(
     cancelTopUp();
     if (ahead.length === 0 || isStopped) return;
     const soonest = Math.min(...ahead.map(({ fireAt }) => fireAt));
-    cancelTopUp = wakeAt(soonest + SECOND, () => run('upkeep'));
+    cancelTopUp = clock.wakeAt(soonest + SECOND, () => run('upkeep'));
     if (
       causes.has('action') &&
       permission === 'undetermined' &&
@@ -63,10 +63,11 @@ export function createSystemSync(
     waiting.clear();
     if (isStopped || store.getState().phase.name !== 'ready') return;
     await Promise.all([
-      syncActivity(causes.has('arrival')),
-      alignReminders(causes).catch(() =>
-        store.setState({ remindersBlocked: true }),
-      ),
+      syncActivity(causes.has('catchUp')),
+      alignReminders(causes).catch((error) => {
+        log.error('aligning reminders', error);
+        store.setState({ remindersBlocked: true });
+      }),
     ]);
   }
 
@@ -78,7 +79,7 @@ export function createSystemSync(
 
   async function askPermission(): Promise<void> {
     asking = 'waiting';
-    await reminders.requestPermission().catch(() => {});
+    await reminders.requestPermission().catch(log.caught('asking permission'));
     asking = 'answered';
     await run('upkeep');
   }

@@ -1,15 +1,17 @@
 import type { Queue } from '../db/queue';
 import type { Sql } from '../db/sql';
 import { saveChange } from '../db/writes';
-import { followClock } from '../domain/clockChange';
-import { Refusal, type Change, type Rule } from '../domain/rule';
-import { applyChange, type Workspace } from '../domain/workspace';
-import { createClockWatch } from './clockWatch';
-import { problem, type AppState, type AppStore } from './state';
+import type { Change } from '../domain/model/change';
+import type { Rule } from '../domain/model/rule';
+import type { Workspace } from '../domain/model/workspace';
+import { followClock } from '../domain/timer/clockChange';
+import type { Services } from '../services/types';
+import { explainFailure } from './failures';
+import { problem, type AppStore, type StoreState } from './state';
 import type { SyncCause } from './systemSync';
 
 /** Screen state that must change in the same paint as the data. */
-type Alongside = (change: Change, before: Workspace) => Partial<AppState>;
+type Alongside = (change: Change, before: Workspace) => Partial<StoreState>;
 
 export interface Writer {
   /** For what the user does. False means that nothing changed, and `message` says why. */
@@ -23,7 +25,7 @@ export interface Writer {
 interface Dependencies {
   store: AppStore;
   queue: Queue;
-  newId: () => string;
+  services: Services;
   onCommitted: (cause: SyncCause) => void;
 }
 
@@ -31,11 +33,9 @@ interface Dependencies {
 export function createWriter({
   store,
   queue,
-  newId,
+  services: { newId, clock, log },
   onCommitted,
 }: Dependencies): Writer {
-  const clock = createClockWatch();
-
   async function apply(
     sql: Sql,
     rule: Rule,
@@ -44,9 +44,8 @@ export function createWriter({
     const before = store.getState().workspace;
     const change = rule(before, { now: Date.now(), newId });
     if (!change) return false;
-    await saveChange(sql, change);
     store.setState({
-      workspace: applyChange(before, change),
+      workspace: await saveChange(sql, before, change),
       ...alongside?.(change, before),
     });
     return true;
@@ -58,16 +57,17 @@ export function createWriter({
     alongside?: Alongside,
   ): Promise<void> {
     return queue(async (sql) => {
-      const setBackMs = clock.setBackMs();
+      const setBackMs = clock.jumps.setBackMs();
       const hasMoved = await apply(sql, followClock(setBackMs));
-      clock.settle(setBackMs);
+      clock.jumps.settle(setBackMs);
       // Even with nothing to move, a due time may now be ahead again.
-      if (hasMoved || setBackMs > 0) onCommitted('arrival');
+      if (hasMoved || setBackMs > 0) onCommitted('catchUp');
       if (await apply(sql, rule, alongside)) onCommitted(cause);
     });
   }
 
-  const commitQuietly = (rule: Rule) => enqueue(rule, 'upkeep').catch(() => {});
+  const commitQuietly = (rule: Rule) =>
+    enqueue(rule, 'upkeep').catch(log.caught('keeping up'));
 
   return {
     async commit(rule, alongside) {
@@ -78,15 +78,13 @@ export function createWriter({
         }));
         return true;
       } catch (error) {
-        store.setState(
-          error instanceof Refusal ? problem(error.message) : problem(),
-        );
+        store.setState(problem(explainFailure(error, log)));
         return false;
       }
     },
     commitQuietly,
     watchClock() {
-      if (clock.setBackMs() > 0) void commitQuietly(() => null);
+      if (clock.jumps.setBackMs() > 0) void commitQuietly(() => null);
     },
   };
 }

@@ -15,10 +15,22 @@ export const layout = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: space.gutter,
   },
+  columns: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: size.twoColumns,
+    alignSelf: 'center',
+  },
   scrollEnd: { paddingBottom: space.xl },
   stack: { gap: space.md },
   tightStack: { gap: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  spreadRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.md,
+  },
   wrappingRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -19,21 +19,14 @@ export const font = {
 
 export const AXIS_TEXT_SIZE = 11;
 
-export const lineHeight = { body: 22, small: 20 } as const;
-
-/** A generous mean for one character of body text. */
-const CHARACTER_WIDTH = 9;
-
-/** For laying out without measuring. Ideographs and emoji take two characters' room. */
-export function textWidth(text: string): number {
-  return (
-    (text.length + (text.match(/[\u2e80-\ud7ff]/g)?.length ?? 0)) *
-    CHARACTER_WIDTH
-  );
-}
-
-/** Tab labels and screen names grow only so far, or they would not fit side by side. */
-export const CHROME_MOST_SCALE = 1.2;
+/** Text that must share a line with other text grows only so far, or it would not fit. */
+export const MOST_SCALE = {
+  screenName: 1.2,
+  tab: 1.2,
+  chip: 1.2,
+  caption: 1.3,
+  answer: 1.3,
+};
 
 /** Phones scale text by themselves. A browser does so only for sizes in rem. */
 function scalable(px: number, mostScale?: number): number {
@@ -59,20 +52,21 @@ function face(
 
 export const typography = {
   screenName: {
-    ...face(font.display, 20, 28, CHROME_MOST_SCALE),
+    ...face(font.display, 20, 28, MOST_SCALE.screenName),
     letterSpacing: 2,
     textTransform: 'uppercase',
   },
   tab: {
-    ...face(font.strong, 11, 14, CHROME_MOST_SCALE),
+    ...face(font.strong, 11, 14, MOST_SCALE.tab),
     letterSpacing: 1,
     textTransform: 'uppercase',
   },
   chip: {
-    ...face(font.strong, 12, 16, CHROME_MOST_SCALE),
+    ...face(font.strong, 12, 16, MOST_SCALE.chip),
     fontVariant: ['tabular-nums'],
   },
-  caption: face(font.regular, 13, 18, CHROME_MOST_SCALE),
+  caption: face(font.regular, 13, 18, MOST_SCALE.caption),
+  answer: face(font.strong, 14, 20, MOST_SCALE.answer),
   label: {
     ...face(font.strong, 12, 16),
     letterSpacing: 1.2,
@@ -81,10 +75,10 @@ export const typography = {
   title: face(font.strong, 24, 30),
   prompt: face(font.regular, 20, 28),
   large: face(font.strong, 18, 24),
-  strong: face(font.strong, 16, lineHeight.body),
-  body: face(font.regular, 16, lineHeight.body),
-  smallStrong: face(font.strong, 14, lineHeight.small),
-  small: face(font.regular, 14, lineHeight.small),
+  strong: face(font.strong, 16, 22),
+  body: face(font.regular, 16, 22),
+  smallStrong: face(font.strong, 14, 20),
+  small: face(font.regular, 14, 20),
   figure: { ...face(font.display, 28, 36), fontVariant: ['tabular-nums'] },
   digits: { fontFamily: font.display, fontVariant: ['tabular-nums'] },
 } satisfies Record<string, TextStyle>;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { motion } from '../theme/metrics';
 import type { AppearProps } from './Appear';
+import { prefersStillness } from './prefersStillness';
 
 /** Leaves an empty shape to fade out, so that the real thing can go at once. */
 function fadeOut(element: HTMLElement, away: Keyframe): void {
@@ -24,7 +25,7 @@ export function Appear({ rises, ...props }: AppearProps): ReactNode {
   const ref = useRef<View>(null);
 
   useLayoutEffect(() => {
-    if (matchMedia('(prefers-reduced-motion: reduce)').matches) return;
+    if (prefersStillness()) return;
     const element = ref.current as unknown as HTMLElement;
     const away = {
       opacity: 0,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { color, glow, type Tone } from '../theme/color';
@@ -27,6 +27,9 @@ const TEXT = {
   large: 'large',
 } satisfies Record<string, TextVariant>;
 
+/** Within it, labels grow only so far, so that several answers fit on a small screen. */
+export const CompactButtons = createContext(false);
+
 interface Props extends TouchableProps {
   /** Without one the button is round, and needs an `aria-label`. */
   label?: string;
@@ -48,6 +51,7 @@ export function Button({
   style,
   ...props
 }: Props): ReactNode {
+  const isCompact = useContext(CompactButtons);
   const tone = TONES[kind];
   const hasGlow = kind === 'primary' && !props.disabled;
   return (
@@ -67,7 +71,7 @@ export function Button({
       {icon && <Icon name={icon} tone={iconTone ?? tone} />}
       {label && (
         <Text
-          variant={TEXT[size]}
+          variant={isCompact ? 'answer' : TEXT[size]}
           tone={tone}
           style={[layout.shrink, layout.centredText]}
         >

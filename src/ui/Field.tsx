@@ -1,5 +1,12 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
 import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -13,12 +20,17 @@ import { webOnly } from './webOnly';
 
 const LINE_BREAKS = /[\t\n\v\f\r\u0085\u2028\u2029]+/g;
 
+/** Far past any title or note. More than this never reaches the field, where laying it out would freeze the app. */
+export const MOST_TYPED = 2000;
+
 export interface FieldProps {
   /** Both the placeholder and the accessible name. */
   label: string;
   value: string;
   onChange(value: string): void;
   onSubmit(value: string): void;
+  /** Text of this length was offered, and turned away. */
+  onTooMuch?(length: number): void;
   /** Gives true if it used the key. */
   onKey?(key: string): boolean;
   /** It takes focus on mount, and again each time this changes. */
@@ -71,6 +83,24 @@ export function Field(props: FieldProps): ReactNode {
     selectToEnd(input.current, selectsOnFocus ? 0 : undefined);
   }, [focusOn, selectsOnFocus]);
 
+  function change(text: string): void {
+    if (text.length > MOST_TYPED) props.onTooMuch?.(text.length);
+    else onChange(text.replace(LINE_BREAKS, ' '));
+  }
+
+  // A page can turn a paste away before it is laid out.
+  const screenInput = useEffectEvent((event: InputEvent) => {
+    if (!event.data || event.data.length <= MOST_TYPED) return;
+    event.preventDefault();
+    change(event.data);
+  });
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    const element = input.current as unknown as HTMLTextAreaElement;
+    element.addEventListener('beforeinput', screenInput);
+    return () => element.removeEventListener('beforeinput', screenInput);
+  }, []);
+
   function submit(latest = value): void {
     // Autocorrect and dictation can make their last change along with the return key.
     const text = latest.replace(LINE_BREAKS, ' ');
@@ -104,7 +134,7 @@ export function Field(props: FieldProps): ReactNode {
         placeholder={label}
         placeholderTextColor={color.placeholder}
         value={value}
-        onChangeText={(text) => onChange(text.replace(LINE_BREAKS, ' '))}
+        onChangeText={change}
         onSubmitEditing={(event) => submit(event?.nativeEvent?.text)}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}

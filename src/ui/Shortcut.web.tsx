@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useIsWide } from '../hooks/useIsWide';
-import { useKeyDown } from '../hooks/useKeyDown';
 import { color } from '../theme/color';
 import { radius, size, space } from '../theme/metrics';
 import type { ShortcutProps } from './Shortcut';
 import { Text } from './Text';
+import { useKeyDown } from './useKeyDown';
+import { useIsWide } from './windowSize';
 
 function letterOf({ key, code }: KeyboardEvent): string {
   // On a layout with no Latin letters, the key's place stands in.

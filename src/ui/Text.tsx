@@ -7,11 +7,7 @@ import {
 } from 'react-native';
 
 import { color, type Tone } from '../theme/color';
-import {
-  CHROME_MOST_SCALE,
-  typography,
-  type TextVariant,
-} from '../theme/typography';
+import { MOST_SCALE, typography, type TextVariant } from '../theme/typography';
 import { webOnly } from './webOnly';
 
 interface Props extends TextProps {
@@ -22,7 +18,7 @@ interface Props extends TextProps {
   headingLevel?: 1 | 2;
 }
 
-const CHROME_VARIANTS: TextVariant[] = ['screenName', 'tab', 'chip', 'caption'];
+const mostScale: Partial<Record<TextVariant, number>> = MOST_SCALE;
 
 export function Text({
   variant = 'body',
@@ -34,16 +30,19 @@ export function Text({
 }: Props): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        CHROME_VARIANTS.includes(variant) ? CHROME_MOST_SCALE : undefined
-      }
+      maxFontSizeMultiplier={mostScale[variant]}
       role={headingLevel && 'heading'}
       {...webOnly({
         dir: isUserText ? 'auto' : 'ltr',
         'aria-level': headingLevel,
       })}
       {...props}
-      style={[variants[variant], tones[tone], style]}
+      style={[
+        variants[variant],
+        tones[tone],
+        isUserText && styles.wrapsAnywhere,
+        style,
+      ]}
     />
   );
 }
@@ -54,3 +53,7 @@ const tones = StyleSheet.create<Record<string, TextStyle>>(
     Object.entries(color).map(([name, value]) => [name, { color: value }]),
   ),
 );
+// A pasted address has no space to break at.
+const styles = StyleSheet.create({
+  wrapsAnywhere: webOnly({ overflowWrap: 'anywhere', minWidth: 0 }),
+});

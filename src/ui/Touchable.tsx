@@ -21,15 +21,6 @@ export interface TouchableProps extends Omit<
   ref?: Ref<View>;
 }
 
-const AFTER_DRAG_MS = 50;
-let hasJustDragged = false;
-
-/** Call as a drag ends: a page follows it with a click on whatever was dragged. */
-export function ignoreReleasingPress(): void {
-  hasJustDragged = true;
-  setTimeout(() => (hasJustDragged = false), AFTER_DRAG_MS);
-}
-
 /** A page presses only true buttons on Space, but tabs and switches should answer it too. */
 function pressOnSpace(onPress: () => void): object {
   return webOnly({
@@ -57,7 +48,7 @@ export function Touchable({
       {...props}
       {...(props.role && props.role !== 'button' && pressOnSpace(onPress))}
       disabled={disabled}
-      onPress={(event) => hasJustDragged || isRepeatTap(event) || onPress()}
+      onPress={(event) => isRepeatTap(event) || onPress()}
       style={({ pressed, hovered }) => [
         style,
         hovered && styles.hovered,

@@ -1,26 +1,26 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { HOUR } from '../../domain/durations';
 import {
   isAhead,
   PAST_TIME_MESSAGE,
   quickChoices,
   resolveDue,
   type DueChoice,
-} from '../../domain/dueTimes';
-import type { Instant } from '../../domain/records';
+} from '../../domain/due/dueTimes';
+import type { Instant } from '../../domain/model/records';
+import { HOUR } from '../../domain/time/durations';
 import { useMinute } from '../../hooks/useClock';
-import { useIsCramped } from '../../hooks/useIsCramped';
-import { useRuntime } from '../../store/context';
+import { useRuntime } from '../../hooks/useRuntime';
+import { formatDateTime, formatDue } from '../../services/clock/dateWords';
 import { color } from '../../theme/color';
 import { layout } from '../../theme/layout';
 import { radius, size, space } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
-import { formatDateTime, formatDue } from '../../services/dates';
 import { Icon } from '../../ui/Icon';
 import { Problem } from '../../ui/Problem';
 import { Text } from '../../ui/Text';
+import { useIsCramped } from '../../ui/windowSize';
 import { DuePicker, PICKS_ON_OPEN } from './DuePicker';
 
 const PICK_LABEL = 'Pick a time';

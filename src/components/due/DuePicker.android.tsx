@@ -1,8 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
-import { atTimeOfDay } from '../../domain/calendar';
-import { uses24HourClock } from '../../services/clockHabit';
+import { atTimeOfDay } from '../../domain/time/calendar';
+import { uses24HourClock } from '../../services/clock/habit';
 import type { DuePickerProps } from './DuePicker.types';
 
 export const PICKS_ON_OPEN = false;

@@ -1,6 +1,6 @@
 import { useState, type CSSProperties, type ReactNode } from 'react';
 
-import { localStamp } from '../../domain/calendar';
+import { localStamp } from '../../domain/time/calendar';
 import { color } from '../../theme/color';
 import { radius, size, space } from '../../theme/metrics';
 import { font } from '../../theme/typography';

@@ -1,84 +1,60 @@
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DueLabel, useDueWords } from '../../components/DueLabel';
 import { TaskSummary } from '../../components/TaskSummary';
-import type { Task } from '../../domain/records';
-import { useClock, useMinute } from '../../hooks/useClock';
-import { useActions } from '../../store/context';
+import type { Task } from '../../domain/model/records';
+import { useActions } from '../../hooks/useRuntime';
 import { color } from '../../theme/color';
 import { layout } from '../../theme/layout';
 import { size, space } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { formatDue } from '../../services/dates';
 import { FOCUS_ROW } from '../../ui/focusMarks';
-import { Icon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
+import { SectionLabel } from '../../ui/SectionLabel';
+import { useTextScale } from '../../ui/useTextScale';
+import { useIsCramped } from '../../ui/windowSize';
 import { SwipeActions } from './SwipeActions';
 
 interface Props {
   task: Task;
-  height: number;
-  titleLines: number;
-  isStacked: boolean;
+  /** Set on the first row of a section. */
+  section?: string;
   isLit: boolean;
-}
-
-function DueLabel({
-  label,
-  hasPassed,
-}: {
-  label: string;
-  hasPassed: boolean;
-}): ReactNode {
-  const tone = hasPassed ? 'passed' : 'textSecondary';
-  return (
-    <View style={styles.due}>
-      <Icon name="bell" tone={tone} size={size.iconSmall} />
-      <Text variant="small" tone={tone} numberOfLines={2} style={layout.shrink}>
-        {label}
-      </Text>
-    </View>
-  );
 }
 
 export const BacklogRow = memo(function BacklogRow({
   task,
-  height,
-  titleLines,
-  isStacked,
+  section,
   isLit,
 }: Props) {
   const { pickUp, remove } = useActions();
-  const { id, title, dueAt } = task;
-  const minute = useMinute();
-  const hasPassed = useClock((now) => dueAt !== null && dueAt <= now);
-  // A time can pass partway through a minute.
-  const dueLabel =
-    dueAt === null
-      ? undefined
-      : formatDue(dueAt, hasPassed ? Math.max(minute, dueAt) : minute);
+  const { id, title } = task;
+  const due = useDueWords(task.dueAt);
+  const hasRoomForWords = !useIsCramped(size.dialog);
+  const flexBasis = size.rowText * useTextScale();
 
   return (
-    <View {...FOCUS_ROW} style={[styles.slot, { height }]}>
+    <View {...FOCUS_ROW} style={styles.slot}>
+      {section && <SectionLabel style={styles.section}>{section}</SectionLabel>}
       <SwipeActions
         onSwipeRight={() => pickUp(id)}
         onSwipeLeft={() => remove(id)}
       >
-        <Card isLit={isLit} style={[styles.card, !isStacked && layout.row]}>
+        <Card isLit={isLit} style={[layout.wrappingRow, styles.card]}>
           <TaskSummary
             task={task}
-            titleLines={titleLines}
-            spokenDetails={dueLabel}
-            style={layout.fill}
+            spokenDetails={due?.words}
+            style={[layout.grow, { flexBasis }]}
           >
-            {dueLabel && <DueLabel label={dueLabel} hasPassed={hasPassed} />}
+            {due && <DueLabel {...due} />}
           </TaskSummary>
-          <View style={styles.actions}>
+          <View style={[layout.row, layout.rowEnd, styles.actions]}>
             <Button
-              label="Start now"
               aria-label={`Start now ${title}`}
-              kind="outline"
+              {...(hasRoomForWords
+                ? { label: 'Start now', kind: 'outline' }
+                : { icon: 'play', kind: 'link' })}
               onPress={() => pickUp(id)}
             />
             <Button
@@ -96,17 +72,13 @@ export const BacklogRow = memo(function BacklogRow({
 
 const styles = StyleSheet.create({
   slot: { paddingBottom: space.md },
+  section: { paddingTop: space.sm, paddingBottom: space.md },
   // Solid, to hide the swipe icons behind it.
   card: {
-    flex: 1,
+    gap: 0,
     paddingVertical: space.sm,
     paddingRight: space.xs,
     backgroundColor: color.groundRaised,
   },
-  due: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  actions: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
+  actions: { gap: 0 },
 });

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { DueChooser } from '../../components/due/DueChooser';
-import { TitleField } from '../../components/TitleField';
-import { useIsWide } from '../../hooks/useIsWide';
+import { TitleField } from '../../components/entry/TitleField';
 import { layout } from '../../theme/layout';
-import { space } from '../../theme/metrics';
+import { size, space } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
+import { useIsWide } from '../../ui/windowSize';
 import { useCapture } from './useCapture';
 
 export function CaptureForm(): ReactNode {
@@ -16,7 +16,7 @@ export function CaptureForm(): ReactNode {
 
   return (
     <ScrollView
-      style={styles.form}
+      style={[styles.form, (text || due) && styles.inUse]}
       contentContainerStyle={[layout.column, styles.content]}
       keyboardShouldPersistTaps="handled"
     >
@@ -43,7 +43,9 @@ export function CaptureForm(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  form: { flexGrow: 0, flexShrink: 0, maxHeight: '70%' },
+  // Until it is typed in, it leaves the list most of the room.
+  form: { flexGrow: 0, flexShrink: 0, minHeight: size.bar, maxHeight: '40%' },
+  inUse: { maxHeight: '80%' },
   content: { gap: space.sm, paddingVertical: space.xs },
   add: { marginRight: space.sm },
 });

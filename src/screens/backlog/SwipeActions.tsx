@@ -1,14 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { layout } from '../../theme/layout';
 import { size, space } from '../../theme/metrics';
+import { Draggable } from '../../ui/Draggable';
 import { Icon } from '../../ui/Icon';
-import { ignoreReleasingPress } from '../../ui/Touchable';
-
-const STARTS_AT = 16;
-const ACTS_AT = 96;
 
 interface Props {
   onSwipeRight: () => void;
@@ -22,55 +18,27 @@ export function SwipeActions({
   onSwipeLeft,
   children,
 }: Props): ReactNode {
-  const [shift, setShift] = useState(0);
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-STARTS_AT, STARTS_AT])
-    .failOffsetY([-STARTS_AT, STARTS_AT])
-    .onUpdate(({ translationX }) => setShift(translationX))
-    .onEnd(({ translationX }, wasReleased) => {
-      ignoreReleasingPress();
-      if (wasReleased && Math.abs(translationX) >= ACTS_AT)
-        (translationX > 0 ? onSwipeRight : onSwipeLeft)();
-    })
-    .onFinalize(() => setShift(0));
-  const willAct = Math.abs(shift) >= ACTS_AT;
-
+  const [isDragging, setDragging] = useState(false);
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <View style={layout.fill} collapsable={false}>
-        {shift !== 0 && (
-          <View
-            style={[
-              StyleSheet.absoluteFill,
-              styles.behind,
-              shift < 0 && styles.atEnd,
-            ]}
-          >
-            <Icon
-              name={shift > 0 ? 'play' : 'delete'}
-              tone={willAct ? 'running' : 'textSecondary'}
-              size={size.iconLarge}
-            />
-          </View>
-        )}
-
+    <View>
+      {isDragging && (
         <View
-          style={[
-            layout.fill,
-            shift !== 0 && {
-              transform: [{ translateX: shift }],
-            },
-          ]}
+          style={[StyleSheet.absoluteFill, layout.spreadRow, styles.behind]}
         >
-          {children}
+          <Icon name="play" tone="running" size={size.iconLarge} />
+          <Icon name="delete" size={size.iconLarge} />
         </View>
-      </View>
-    </GestureDetector>
+      )}
+      <Draggable
+        axis="x"
+        onForward={onSwipeRight}
+        onBack={onSwipeLeft}
+        onDragging={setDragging}
+      >
+        {children}
+      </Draggable>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  behind: { justifyContent: 'center', paddingHorizontal: space.xl },
-  atEnd: { alignItems: 'flex-end' },
-});
+const styles = StyleSheet.create({ behind: { paddingHorizontal: space.xl } });

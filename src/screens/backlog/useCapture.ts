@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { readDuePhrase } from '../../domain/duePhrases';
-import type { DueChoice } from '../../domain/dueTimes';
-import { canSave } from '../../domain/editing';
-import type { Instant } from '../../domain/records';
-import { checkTitle, type TextCheck } from '../../domain/titles';
+import { readDuePhrase } from '../../domain/due/duePhrases';
+import type { DueChoice } from '../../domain/due/dueTimes';
+import type { Instant } from '../../domain/model/records';
+import { canSave } from '../../domain/tasks/editing';
+import { checkTitle, type TextCheck } from '../../domain/titles/titles';
 import { useMinute } from '../../hooks/useClock';
-import { useRuntime } from '../../store/context';
+import { useRuntime } from '../../hooks/useRuntime';
 import { EMPTY_BACKLOG_DRAFT, type Drafts } from '../../store/drafts';
 
 interface Reading {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { HOUR } from '../../domain/durations';
+import { HOUR } from '../../domain/time/durations';
 import { useElapsed } from '../../hooks/useElapsed';
 import { color } from '../../theme/color';
 import { opacity, size } from '../../theme/metrics';
@@ -16,11 +16,11 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Makes one lap an hour. */
+/** Makes one lap an hour. Each finished lap tints the track a little more. */
 export function Arc({ diameter, isPaused, style }: Props): ReactNode {
-  const step = useElapsed((ms) =>
-    Math.floor(((ms % HOUR) / HOUR) * STEPS_PER_LAP),
-  );
+  const steps = useElapsed((ms) => Math.floor((ms / HOUR) * STEPS_PER_LAP));
+  const step = steps % STEPS_PER_LAP;
+  const laps = Math.floor(steps / STEPS_PER_LAP);
   const centre = diameter / 2;
   const circle = {
     cx: centre,
@@ -37,6 +37,14 @@ export function Arc({ diameter, isPaused, style }: Props): ReactNode {
     >
       <Svg width={diameter} height={diameter}>
         <Circle {...circle} stroke={color.track} />
+        {laps > 0 && (
+          <Circle
+            {...circle}
+            testID="laps"
+            stroke={color.accent}
+            strokeOpacity={Math.min(opacity.mostLaps, opacity.lap * (laps + 2))}
+          />
+        )}
         <Circle
           {...circle}
           stroke={color.accent}

@@ -2,42 +2,41 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Task } from '../../domain/records';
-import { useTextScale } from '../../hooks/useTextScale';
-import { useActions } from '../../store/context';
+import type { Task } from '../../domain/model/records';
+import { useActions } from '../../hooks/useRuntime';
 import { layout } from '../../theme/layout';
 import { size, space } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
 import { FOCUS_LANDING } from '../../ui/focusMarks';
 import { Text } from '../../ui/Text';
+import { useIsCramped, useIsShort } from '../../ui/windowSize';
 import { Timer } from './Timer';
 
-/** In characters at normal text size. */
-const LONG_TITLE = 36;
-/** With no room for the ring, a longer title shows whole only in Task edit. */
-const TIGHT_TITLE_LINES = 3;
+/** Short of room, a longer title shows whole only in Task edit. */
+const SHORT_WINDOW_LINES = 2;
 
-interface Props {
+export function CurrentTask({
+  task,
+  room,
+}: {
   task: Task;
-  isTight: boolean;
-  timerWidth: number;
-}
-
-export function CurrentTask({ task, isTight, timerWidth }: Props): ReactNode {
+  room: number;
+}): ReactNode {
   const navigation = useNavigation();
   const { finish, pause, continueTimer } = useActions();
+  const isShort = useIsShort();
+  const isCramped = useIsCramped();
   const isPaused = task.status === 'paused';
-  const isLong = task.title.length * useTextScale() ** 2 > LONG_TITLE;
   const edit = () => navigation.navigate('TaskEdit', { taskId: task.id });
 
   return (
-    <View style={isTight ? layout.tightStack : layout.stack}>
+    <View style={[layout.tightStack, styles.task]}>
       <View>
         <View style={styles.titleRow}>
           <Text
             {...FOCUS_LANDING}
-            variant={isLong ? 'large' : 'title'}
-            numberOfLines={isTight ? TIGHT_TITLE_LINES : undefined}
+            variant={isCramped || isShort ? 'large' : 'title'}
+            numberOfLines={isShort ? SHORT_WINDOW_LINES : undefined}
             headingLevel={2}
             isUserText
             onPress={edit}
@@ -57,18 +56,22 @@ export function CurrentTask({ task, isTight, timerWidth }: Props): ReactNode {
             variant="small"
             tone="textSecondary"
             isUserText
-            style={[layout.centredText, styles.note]}
+            numberOfLines={isShort ? 1 : undefined}
+            style={layout.centredText}
           >
             {task.note}
           </Text>
         )}
-        <Timer width={timerWidth} isTight={isTight} isPaused={isPaused} />
       </View>
+      <Timer
+        isPaused={isPaused}
+        layoutKey={`${room} ${task.title} ${task.note}`}
+      />
       <Button
         label="Switch"
         icon="switch"
         kind="primary"
-        size={isTight ? 'medium' : 'large'}
+        size={isShort ? 'medium' : 'large'}
         shortcut="S"
         onPress={() => navigation.navigate('Switch')}
       />
@@ -96,6 +99,7 @@ export function CurrentTask({ task, isTight, timerWidth }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  task: { flexGrow: 1 },
   // The padding balances the edit button, so the title is centred over the ring.
   titleRow: {
     flexDirection: 'row',
@@ -104,5 +108,4 @@ const styles = StyleSheet.create({
     paddingLeft: size.target,
     marginHorizontal: -space.md,
   },
-  note: { marginBottom: space.sm },
 });

@@ -1,93 +1,102 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import {
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Questions } from '../../components/questions/Questions';
 import { Screen } from '../../components/Screen';
-import type { Task } from '../../domain/records';
-import { useNudgedTask } from '../../hooks/useNudgedTask';
-import { useAppState, useDraft } from '../../store/context';
+import { idOf } from '../../domain/model/records';
+import { nudgedTask } from '../../domain/questions/questions';
+import { useQuestions } from '../../hooks/useQuestions';
+import { useStoreState } from '../../hooks/useRuntime';
 import { layout } from '../../theme/layout';
-import { space } from '../../theme/metrics';
-import { SectionLabel } from '../../ui/SectionLabel';
-import { Text } from '../../ui/Text';
-import { CurrentTask } from './CurrentTask';
+import { useBox } from '../../ui/useBox';
+import { VirtualList } from '../../ui/VirtualList';
+import type { ListHandle } from '../../ui/VirtualList.types';
 import { ParkedRow } from './ParkedRow';
-import { RemindersBanner } from './RemindersBanner';
-import { ResumeOffer } from './ResumeOffer';
-import { StartForm } from './StartForm';
-import { useFocusFit } from './useFocusFit';
+import { Stage } from './Stage';
+import { TrayLabel } from './TrayLabel';
+import { useHasColumns } from './useHasColumns';
 
 export function FocusScreen(): ReactNode {
-  const isReady = useAppState(({ phase }) => phase.name === 'ready');
-  const current = useAppState(({ workspace }) => workspace.current);
-  const parked = useAppState(({ workspace }) => workspace.parked);
-  const offeredId = useAppState((state) => state.offeredId);
-  const [hadCurrentTask] = useDraft('hadCurrentTask');
-  const nudged = useNudgedTask();
-  const { isTight, timerWidth, fitsNudge } = useFocusFit();
+  const current = useStoreState(({ workspace }) => workspace.current);
+  const parked = useStoreState(({ workspace }) => workspace.parked);
+  const offeredId = useStoreState((state) => state.offeredId);
+  const questions = useQuestions();
+  const hasColumns = useHasColumns();
 
   const offered = current
     ? undefined
     : parked.find(({ id }) => id === offeredId);
-  const tray = offered ? parked.filter((task) => task !== offered) : parked;
-  const hasTray = isReady && (tray.length > 0 || !offered);
-
-  const showsNudge = nudged === offered || (fitsNudge && nudged === tray[0]);
+  const nudged = nudgedTask(questions);
+  // A task that is asked about is not also listed.
+  const tray = useMemo(
+    () => parked.filter((task) => task !== offered && task !== nudged),
+    [parked, offered, nudged],
+  );
+  const asking = <Questions except={offered} />;
+  const [view, viewProps] = useBox(questions.length);
 
   // What takes the top of the screen would otherwise be left scrolled out of sight.
-  const list = useRef<FlatList<Task>>(null);
-  useEffect(
-    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
-    [current?.id, offered?.id],
-  );
+  const list = useRef<ListHandle>(null);
+  useEffect(() => list.current?.showTop(), [current?.id, offered?.id]);
 
-  const top = (
-    <View style={isTight ? layout.tightStack : layout.stack}>
-      <RemindersBanner />
-      {offered && <ResumeOffer task={offered} isNudged={offered === nudged} />}
-      {current ? (
-        <CurrentTask task={current} isTight={isTight} timerWidth={timerWidth} />
-      ) : (
-        <StartForm
-          isSecondary={Boolean(offered)}
-          isUnseen={!isReady && hadCurrentTask}
-        />
-      )}
-      {hasTray && (
-        <SectionLabel style={!isTight && styles.trayLabel}>
-          {tray.length > 0 ? `Parked · ${tray.length}` : 'Parked'}
-        </SectionLabel>
-      )}
-      {hasTray && tray.length === 0 && (
-        <Text variant="small" tone="textSecondary">
-          Nothing parked. When you switch, your task waits here.
-        </Text>
-      )}
-    </View>
-  );
-
-  return (
-    <Screen name="Focus" showsNudge={showsNudge}>
-      <FlatList
-        ref={list}
-        data={tray}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <ParkedRow
-            task={item}
-            hasShortcut={item === (nudged ?? parked[0])}
-            isNudged={showsNudge && item === nudged}
+  const stage = <Stage offered={offered} viewHeight={view.height} />;
+  const rows = (header?: ReactElement) => (
+    <VirtualList
+      ref={list}
+      items={tray}
+      keyOf={idOf}
+      contentStyle={layout.column}
+      header={
+        <>
+          {header}
+          <TrayLabel
+            count={tray.length}
+            isEmptyShown={current !== null && parked.length === 0}
           />
+        </>
+      }
+      renderRow={(task) => (
+        <ParkedRow task={task} hasShortcut={!nudged && task === parked[0]} />
+      )}
+    />
+  );
+
+  if (!hasColumns) {
+    return (
+      <Screen name="Focus" questions={asking}>
+        <View {...viewProps} style={layout.fill}>
+          {rows(stage)}
+        </View>
+      </Screen>
+    );
+  }
+  return (
+    <Screen name="Focus" questions={null} hasColumns>
+      <View {...viewProps} style={[layout.fill, layout.columns]}>
+        <ScrollView
+          style={layout.fill}
+          contentContainerStyle={[layout.column, layout.scrollEnd]}
+          keyboardShouldPersistTaps="handled"
+        >
+          {stage}
+        </ScrollView>
+        {(current || tray.length + questions.length > 0) && (
+          <View style={layout.fill}>
+            <View aria-live="polite" style={[layout.column, styles.asking]}>
+              {asking}
+            </View>
+            {rows()}
+          </View>
         )}
-        ListHeaderComponent={top}
-        initialNumToRender={4}
-        windowSize={3}
-        // Android would detach the field, and lose its focus, as it scrolls out of sight.
-        removeClippedSubviews={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[layout.column, layout.scrollEnd]}
-      />
+      </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ trayLabel: { marginTop: space.md } });
+const styles = StyleSheet.create({ asking: { maxHeight: '62%' } });

@@ -2,19 +2,17 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { TaskSummary } from '../../components/TaskSummary';
-import { formatAgo, formatDuration } from '../../domain/durations';
-import type { Task } from '../../domain/records';
+import type { Task } from '../../domain/model/records';
+import { formatAgo, formatDuration } from '../../domain/time/durations';
 import { useClock } from '../../hooks/useClock';
 import { Text } from '../../ui/Text';
 
 interface Props {
   task: Task;
-  /** Leaves a nudge room for its answers. */
-  hidesFacts?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ParkedSummary({ task, hidesFacts, style }: Props): ReactNode {
+export function ParkedSummary({ task, style }: Props): ReactNode {
   const ago = useClock((now) => formatAgo(now - (task.parkedAt ?? now)));
   const facts = `parked ${ago} · ${formatDuration(task.accumulatedMs)} so far`;
   return (
@@ -23,11 +21,10 @@ export function ParkedSummary({ task, hidesFacts, style }: Props): ReactNode {
       spokenDetails={`${facts}. ${task.note ?? ''}`}
       style={style}
     >
-      {!hidesFacts && (
-        <Text variant="small" tone="textSecondary">
-          {facts}
-        </Text>
-      )}
+      <Text variant="small" tone="textSecondary">
+        {facts}
+      </Text>
+
       {task.note && (
         <Text variant="small" isUserText>
           {task.note}

@@ -2,22 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { needsReminders } from '../../domain/reminders';
-import { useAppState } from '../../store/context';
-import type { AppState } from '../../store/state';
+import { needsReminders } from '../../domain/reminders/reminders';
+import { useStoreState } from '../../hooks/useRuntime';
+import type { StoreState } from '../../store/state';
 import { radius } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
 
-export function showsRemindersBanner({
+function showsRemindersBanner({
   remindersBlocked,
   workspace,
-}: AppState): boolean {
+}: StoreState): boolean {
   return remindersBlocked && needsReminders(workspace);
 }
 
 export function RemindersBanner(): ReactNode {
   const navigation = useNavigation();
-  if (!useAppState(showsRemindersBanner)) return null;
+  if (!useStoreState(showsRemindersBanner)) return null;
   return (
     <Button
       label="Reminders are off"

@@ -1,25 +1,22 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Task } from '../../domain/records';
-import { useKeyDown } from '../../hooks/useKeyDown';
-import { REMINDER_WORDS } from '../../services/reminders/notice';
-import { useActions } from '../../store/context';
+import type { Task } from '../../domain/model/records';
+import { nudgedTask } from '../../domain/questions/questions';
+import { useQuestions } from '../../hooks/useQuestions';
+import { useActions } from '../../hooks/useRuntime';
+import { REMINDER_WORDS } from '../../services/reminders/notification';
 import { layout } from '../../theme/layout';
 import { space } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
+import { useKeyDown } from '../../ui/useKeyDown';
 import { ParkedSummary } from './ParkedSummary';
 
 /** After Done, the task that was parked last. */
-export function ResumeOffer({
-  task,
-  isNudged,
-}: {
-  task: Task;
-  isNudged: boolean;
-}): ReactNode {
+export function ResumeOffer({ task }: { task: Task }): ReactNode {
+  const isNudged = nudgedTask(useQuestions()) === task;
   const { pickUp, declineOffer, dismissNudge } = useActions();
   const resume = useRef<View>(null);
   useEffect(() => resume.current?.focus(), []);

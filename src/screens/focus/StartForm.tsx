@@ -1,31 +1,30 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ENTRY_WORDS } from '../../components/entryWords';
-import { SuggestionList } from '../../components/SuggestionList';
-import { TitleField } from '../../components/TitleField';
-import { nextThings } from '../../domain/suggestions';
+import { ENTRY_WORDS } from '../../components/entry/entryWords';
+import { SuggestionList } from '../../components/entry/SuggestionList';
+import { TitleField } from '../../components/entry/TitleField';
+import { useTaskEntry } from '../../components/entry/useTaskEntry';
+import { nextThings } from '../../domain/titles/suggestions';
 import { useMinute } from '../../hooks/useClock';
-import { useIsCramped } from '../../hooks/useIsCramped';
-import { useTaskEntry } from '../../hooks/useTaskEntry';
-import { useActions, useAppState } from '../../store/context';
+import { useActions, useDraft, useStoreState } from '../../hooks/useRuntime';
 import { layout } from '../../theme/layout';
-import { space } from '../../theme/metrics';
+import { size, space } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
+import { useIsCramped } from '../../ui/windowSize';
 
-/** Height that the field, Start and a phone's keyboard need before any is spent on calm. */
-const NEEDED_HEIGHT = 568;
-
-interface Props {
-  /** A parked task is on offer above it, and has the focus. */
+/** `isSecondary`: a parked task is on offer above it, and has the focus. */
+export function StartForm({
+  isSecondary,
+}: {
   isSecondary: boolean;
-  /** It takes typing while the database opens, but shows only once there is some. */
-  isUnseen: boolean;
-}
-
-export function StartForm({ isSecondary, isUnseen }: Props): ReactNode {
-  const workspace = useAppState((state) => state.workspace);
-  const history = useAppState((state) => state.history);
+}): ReactNode {
+  const isReady = useStoreState(({ phase }) => phase.name === 'ready');
+  const [hadCurrentTask] = useDraft('hadCurrentTask');
+  // It takes typing while the database opens, but shows over a running task only once there is some.
+  const isUnseen = !isReady && hadCurrentTask;
+  const workspace = useStoreState((state) => state.workspace);
+  const history = useStoreState((state) => state.history);
   const { declineOffer } = useActions();
   const now = useMinute();
   const whenEmpty = useMemo(
@@ -41,11 +40,9 @@ export function StartForm({ isSecondary, isUnseen }: Props): ReactNode {
   }
 
   const isCramped = useIsCramped();
-  const spare = Math.max(0, useWindowDimensions().height - NEEDED_HEIGHT);
-  const room = {
-    marginTop: space.sm + spare * 0.4,
-    minHeight: NEEDED_HEIGHT / 3 + spare * 0.5,
-  };
+  // Only a window taller than a small phone's spends height on calm.
+  const spare = Math.max(0, useWindowDimensions().height - size.smallPhone);
+  const room = { marginTop: space.sm + spare * 0.4, minHeight: spare };
 
   return (
     <View

@@ -2,14 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ElapsedClock } from '../../components/ElapsedClock';
-import { formatClock } from '../../domain/durations';
+import { formatClock } from '../../domain/time/durations';
 import { useMinute } from '../../hooks/useClock';
 import { useElapsed } from '../../hooks/useElapsed';
-import { useAppState } from '../../store/context';
+import { useStoreState } from '../../hooks/useRuntime';
+import { formatPastTime } from '../../services/clock/dateWords';
 import { layout } from '../../theme/layout';
 import { size, space } from '../../theme/metrics';
-import { formatPastTime } from '../../services/dates';
 import { Text } from '../../ui/Text';
+import { useBox } from '../../ui/useBox';
 import { webOnly } from '../../ui/webOnly';
 import { Arc } from './Arc';
 
@@ -50,7 +51,7 @@ function Digits({ width, fit, isPaused }: DigitsProps): ReactNode {
 }
 
 function Caption(): ReactNode {
-  const startedAt = useAppState(
+  const startedAt = useStoreState(
     ({ workspace }) => workspace.session?.startedAt,
   );
   const now = useMinute();
@@ -64,41 +65,44 @@ function Caption(): ReactNode {
 }
 
 interface Props {
-  width: number;
-  /** Puts a small ring beside the digits. */
-  isTight: boolean;
   isPaused: boolean;
+  /** Changes with whatever can change the room left for it. */
+  layoutKey: string;
 }
 
-export function Timer({ width, isTight, isPaused }: Props): ReactNode {
-  if (isTight) {
-    return (
-      <View style={[layout.row, styles.centred, styles.beside]}>
-        <Arc diameter={size.control} isPaused={isPaused} />
-        <View style={styles.centred}>
-          <Digits width={width} fit={FIT_BESIDE} isPaused={isPaused} />
+/** Fills the room that it is given. With too little for a ring around the digits, a small one sits beside them. */
+export function Timer({ isPaused, layoutKey }: Props): ReactNode {
+  const [box, boxProps] = useBox(layoutKey);
+  const diameter = Math.min(box.width, box.height - space.sm, size.ringLargest);
+  const isAround = diameter >= size.ringSmallest;
+  const width = isAround ? diameter : size.ringSmallest;
+
+  return (
+    <View {...boxProps} style={styles.room}>
+      <View style={[StyleSheet.absoluteFill, layout.row, styles.centred]}>
+        <Arc
+          diameter={isAround ? diameter : size.control}
+          isPaused={isPaused}
+          style={isAround && styles.behind}
+        />
+        <View style={[styles.centred, isAround && styles.within]}>
+          <Digits
+            width={width}
+            fit={isAround ? FIT_WITHIN : FIT_BESIDE}
+            isPaused={isPaused}
+          />
           <Caption />
         </View>
       </View>
-    );
-  }
-  return (
-    <View style={[styles.centred, styles.ring, { width, height: width }]}>
-      <Arc
-        diameter={width}
-        isPaused={isPaused}
-        style={StyleSheet.absoluteFill}
-      />
-      <Digits width={width} fit={FIT_WITHIN} isPaused={isPaused} />
-      <Caption />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  room: { flexGrow: 1, minHeight: size.bar },
   centred: { alignItems: 'center', justifyContent: 'center' },
-  beside: { marginBottom: space.xs },
-  ring: { alignSelf: 'center', marginVertical: space.xs, paddingTop: space.sm },
+  behind: { position: 'absolute' },
+  within: { paddingTop: space.sm },
   // A box of fixed size keeps each tick's layout from reaching the rest of the page.
   digits: {
     textAlign: 'center',

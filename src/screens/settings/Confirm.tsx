@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { layout } from '../../theme/layout';
@@ -15,6 +15,9 @@ interface Props {
   children?: ReactNode;
 }
 
+/** Scrolls Settings to its end, where each confirmation opens. */
+export const RevealEnd = createContext(() => {});
+
 /** The last step before something that cannot be undone. */
 export function Confirm({
   warning,
@@ -24,8 +27,9 @@ export function Confirm({
   onCancel,
   children,
 }: Props): ReactNode {
+  const reveal = useContext(RevealEnd);
   return (
-    <Card style={layout.stack}>
+    <Card onLayout={reveal} style={layout.stack}>
       <Text role="alert">{warning}</Text>
       {children}
       <View style={layout.wrappingRow}>

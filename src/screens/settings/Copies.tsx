@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useActions } from '../../hooks/useRuntime';
 import type { CheckedCopy } from '../../store/actions/data';
-import { useActions } from '../../store/context';
 import { layout } from '../../theme/layout';
 import { Button } from '../../ui/Button';
 import { Problem } from '../../ui/Problem';
@@ -11,7 +11,8 @@ import { Confirm } from './Confirm';
 const tasks = (count: number) =>
   `${count.toLocaleString()} ${count === 1 ? 'task' : 'tasks'}`;
 
-export function Copies(): ReactNode {
+/** `whileIdle` follows the buttons, except while a restore waits to be confirmed. */
+export function Copies({ whileIdle }: { whileIdle: ReactNode }): ReactNode {
   const { saveCopy, chooseCopy, restoreCopy } = useActions();
   const [copy, setCopy] = useState<CheckedCopy | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
@@ -48,6 +49,7 @@ export function Copies(): ReactNode {
         />
       </View>
       {problem && <Problem>{problem}</Problem>}
+      {!copy && whileIdle}
       {copy && (
         <Confirm
           warning={`This replaces everything here (${tasks(copy.tasksHere)}, their time and your settings) with the copy’s ${tasks(copy.records.tasks.length)}.`}

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { cleanText } from '../../domain/titles';
-import { useActions } from '../../store/context';
+import { cleanText } from '../../domain/titles/titles';
+import { useActions } from '../../hooks/useRuntime';
 import { space } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';

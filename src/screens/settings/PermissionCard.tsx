@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useAppState, useRuntime } from '../../store/context';
+import { useRuntime, useStoreState } from '../../hooks/useRuntime';
 import { layout } from '../../theme/layout';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -16,9 +16,10 @@ const STATUS = {
 export function PermissionCard(): ReactNode {
   const { actions, services } = useRuntime();
   const { openSystemSettings, limitation } = services.reminders;
-  const permission = useAppState((state) => state.permission);
+  const permission = useStoreState((state) => state.permission);
   const hadError =
-    useAppState((state) => state.remindersBlocked) && permission === 'granted';
+    useStoreState((state) => state.remindersBlocked) &&
+    permission === 'granted';
 
   const notes = [
     hadError &&

@@ -2,12 +2,13 @@ import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, TextInput } from 'react-native';
 
 import { Screen } from '../../components/Screen';
-import { useAppState, useRuntime } from '../../store/context';
+import { useRuntime, useStoreState } from '../../hooks/useRuntime';
 import { layout } from '../../theme/layout';
 import { space } from '../../theme/metrics';
 import { Card } from '../../ui/Card';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Text } from '../../ui/Text';
+import { RevealEnd } from './Confirm';
 import { Copies } from './Copies';
 import { DeleteAll } from './DeleteAll';
 import { OpenAtLogin } from './OpenAtLogin';
@@ -17,7 +18,7 @@ import { ToggleRow } from './ToggleRow';
 export function SettingsScreen(): ReactNode {
   const { liveActivity, openAtLogin } = useRuntime().services;
   const scroll = useRef<ScrollView>(null);
-  const isReady = useAppState(({ phase }) => phase.name === 'ready');
+  const isReady = useStoreState(({ phase }) => phase.name === 'ready');
   return (
     <Screen name="Settings">
       {isReady && (
@@ -61,8 +62,11 @@ export function SettingsScreen(): ReactNode {
           <Text variant="small" tone="textSecondary">
             Everything stays on this device.
           </Text>
-          <Copies />
-          <DeleteAll />
+          <RevealEnd
+            value={() => scroll.current?.scrollToEnd({ animated: false })}
+          >
+            <Copies whileIdle={<DeleteAll />} />
+          </RevealEnd>
         </ScrollView>
       )}
     </Screen>

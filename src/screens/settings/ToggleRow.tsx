@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Toggle } from '../../domain/records';
-import { useActions, useAppState } from '../../store/context';
+import type { Toggle } from '../../domain/model/records';
+import { useActions, useStoreState } from '../../hooks/useRuntime';
 import { color } from '../../theme/color';
 import { layout } from '../../theme/layout';
 import { radius, size, space } from '../../theme/metrics';
@@ -20,7 +20,7 @@ export function ToggleRow({
   ...words
 }: Words & { toggle: Toggle }): ReactNode {
   const { setToggle } = useActions();
-  const isOn = useAppState(({ workspace }) => workspace.settings[toggle]);
+  const isOn = useStoreState(({ workspace }) => workspace.settings[toggle]);
   return (
     <SwitchRow
       {...words}

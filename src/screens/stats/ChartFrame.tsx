@@ -2,15 +2,15 @@ import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Text as SvgText } from 'react-native-svg';
 
-import { MINUTE } from '../../domain/durations';
-import type { ChartPoint } from '../../domain/stats';
-import { useTextScale } from '../../hooks/useTextScale';
+import type { ChartPoint } from '../../domain/stats/stats';
+import { MINUTE } from '../../domain/time/durations';
 import { color } from '../../theme/color';
 import { layout } from '../../theme/layout';
 import { size, space } from '../../theme/metrics';
 import { AXIS_TEXT_SIZE, font } from '../../theme/typography';
 import { Card } from '../../ui/Card';
 import { SectionLabel } from '../../ui/SectionLabel';
+import { useTextScale } from '../../ui/useTextScale';
 
 const GRID_STEPS = 3;
 const ROUND_MINUTES = [1, 2, 5, 10, 20, 30, 60, 90, 120, 180, 240, 360, 500];

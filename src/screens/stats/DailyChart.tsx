@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Rect } from 'react-native-svg';
 
-import { formatDuration } from '../../domain/durations';
-import type { ChartPoint } from '../../domain/stats';
+import type { ChartPoint } from '../../domain/stats/stats';
+import { formatDuration } from '../../domain/time/durations';
+import { formatShortDate } from '../../services/clock/dateWords';
 import { color } from '../../theme/color';
 import { size } from '../../theme/metrics';
-import { formatShortDate } from '../../services/dates';
 import { ChartFrame } from './ChartFrame';
 
 const TICK_DAYS = [2, 15];

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatDuration } from '../../domain/durations';
-import type { Stats } from '../../domain/stats';
-import { useTextScale } from '../../hooks/useTextScale';
+import type { Stats } from '../../domain/stats/stats';
+import { formatDuration } from '../../domain/time/durations';
 import { size, space } from '../../theme/metrics';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
+import { useTextScale } from '../../ui/useTextScale';
 
 const DASH = '—';
 

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
-import type { Period } from '../../domain/stats';
-import { useAppState } from '../../store/context';
+import type { Period } from '../../domain/stats/stats';
+import { useStoreState } from '../../hooks/useRuntime';
 import { layout } from '../../theme/layout';
 import { space } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
@@ -22,7 +22,7 @@ const PERIODS: [Period, string][] = [
 
 export function StatsScreen(): ReactNode {
   const [period, setPeriod] = useState<Period>('today');
-  const hasTask = useAppState(({ workspace }) => workspace.current !== null);
+  const hasTask = useStoreState(({ workspace }) => workspace.current !== null);
   const result = useStats(period);
   const stats = typeof result === 'string' ? null : result;
   const Chart = stats?.period === 'today' ? TodayChart : DailyChart;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Circle, Polygon, Polyline } from 'react-native-svg';
 
-import { atTimeOfDay } from '../../domain/calendar';
-import { formatDuration } from '../../domain/durations';
-import { periodBounds, type ChartPoint } from '../../domain/stats';
+import { periodBounds, type ChartPoint } from '../../domain/stats/stats';
+import { atTimeOfDay } from '../../domain/time/calendar';
+import { formatDuration } from '../../domain/time/durations';
+import { formatHour, formatTime } from '../../services/clock/dateWords';
 import { color } from '../../theme/color';
 import { size, space } from '../../theme/metrics';
-import { formatHour, formatTime } from '../../services/dates';
 import { ChartFrame } from './ChartFrame';
 
 const TICK_HOURS = [6, 12, 18];

@@ -1,19 +1,19 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
-import { ENTRY_WORDS } from '../../components/entryWords';
+import { ENTRY_WORDS } from '../../components/entry/entryWords';
+import { SuggestionList } from '../../components/entry/SuggestionList';
+import { TitleField } from '../../components/entry/TitleField';
+import { useTaskEntry } from '../../components/entry/useTaskEntry';
+import { WillWait } from '../../components/entry/WillWait';
 import { Sheet } from '../../components/Sheet';
-import { SuggestionList } from '../../components/SuggestionList';
-import { TitleField } from '../../components/TitleField';
-import { WillWait } from '../../components/WillWait';
-import type { Task } from '../../domain/records';
-import { backlogPicks } from '../../domain/suggestions';
-import { checkNote } from '../../domain/titles';
+import type { Task } from '../../domain/model/records';
+import { backlogPicks } from '../../domain/titles/suggestions';
+import { checkNote } from '../../domain/titles/titles';
+import { useDraft, useStoreState } from '../../hooks/useRuntime';
 import { useSheetTask } from '../../hooks/useSheetTask';
-import { useTaskEntry } from '../../hooks/useTaskEntry';
-import { useAppState, useDraft } from '../../store/context';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
-import { useIsShort } from './useIsShort';
+import { useIsShort } from '../../ui/windowSize';
 
 function SwitchForm({
   leaving,
@@ -22,7 +22,7 @@ function SwitchForm({
   leaving: Task;
   close: () => void;
 }): ReactNode {
-  const backlog = useAppState(({ workspace }) => workspace.backlog);
+  const backlog = useStoreState(({ workspace }) => workspace.backlog);
   const whenEmpty = useMemo(() => backlogPicks(backlog), [backlog]);
   const [noteDraft, setNoteDraft] = useDraft('note');
   const about = `${leaving.id} ${leaving.accumulatedMs}`;
@@ -37,7 +37,9 @@ function SwitchForm({
   const noteCheck = checkNote(note);
   const hasMore = backlog.length > whenEmpty.length;
 
-  const isShort = useIsShort();
+  // Above a keyboard, the note would hide the main button and the first match. They do not move back when it goes.
+  const [isShort, setShort] = useState(false);
+  if (useIsShort() && !isShort) setShort(true);
   const areMatchesFirst = isShort && list.typed !== '';
   const suggestions = (
     <SuggestionList {...list} emptyLabel="Pick from backlog" />

@@ -1,18 +1,17 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DueChooser } from '../../components/due/DueChooser';
+import { TitleField } from '../../components/entry/TitleField';
 import { Sheet } from '../../components/Sheet';
-import { TitleField } from '../../components/TitleField';
-import type { DueChoice } from '../../domain/dueTimes';
-import { canSave } from '../../domain/editing';
-import type { Task } from '../../domain/records';
-import { checkTitle } from '../../domain/titles';
-import { findTask } from '../../domain/workspace';
+import type { DueChoice } from '../../domain/due/dueTimes';
+import type { Task } from '../../domain/model/records';
+import { findTask } from '../../domain/model/workspace';
+import { canSave } from '../../domain/tasks/editing';
+import { checkTitle } from '../../domain/titles/titles';
+import { useActions } from '../../hooks/useRuntime';
 import { useSheetTask } from '../../hooks/useSheetTask';
-import type { RootRoutes } from '../../navigation/routes';
-import { useActions } from '../../store/context';
 import { layout } from '../../theme/layout';
 import { Button } from '../../ui/Button';
 
@@ -90,7 +89,7 @@ function TaskEditForm({
 
 export function TaskEditSheet({
   route,
-}: NativeStackScreenProps<RootRoutes, 'TaskEdit'>): ReactNode {
+}: StaticScreenProps<{ taskId: string }>): ReactNode {
   // A typed address may have no params.
   const [task, close] = useSheetTask((workspace) =>
     findTask(workspace, route.params?.taskId),

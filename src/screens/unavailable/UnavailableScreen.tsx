@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { CalmPage } from '../../components/CalmPage';
+import { LogDetails } from '../../components/LogDetails';
 import type { Phase } from '../../store/state';
 import { Button } from '../../ui/Button';
 
@@ -33,6 +34,8 @@ export function UnavailableScreen({ phase }: { phase: Phase }): ReactNode {
     <CalmPage
       title="Couldn’t open your data"
       explanation="It has been left untouched. Storage may be full or blocked, or the file may be damaged. Free some space or allow storage, then open the app again."
-    />
+    >
+      <LogDetails />
+    </CalmPage>
   );
 }

@@ -1,16 +1,17 @@
-import { createInProcessReminders, type ShowNotice } from './inProcess';
-import { bodyWithNote } from './notice';
+import type { Basics } from '../types';
+import { createInProcessReminders, type ShowNotification } from './inProcess';
+import { bodyWithNote } from './notification';
 import type { Permission, Reminders } from './types';
 
-const show: ShowNotice = async (notice, answer) => {
-  const notification = new Notification(notice.title, {
-    body: bodyWithNote(notice),
-    tag: notice.id,
+const show: ShowNotification = async (content, answer) => {
+  const notification = new Notification(content.title, {
+    body: bodyWithNote(content),
+    tag: content.id,
   });
   notification.onclick = () => {
     window.focus();
     // A page's notifications have no buttons, so the click itself goes back.
-    answer(notice.kind === 'return' ? 'accept' : 'open');
+    answer(content.kind === 'return' ? 'accept' : 'open');
     notification.close();
   };
   return () => notification.close();
@@ -32,8 +33,8 @@ async function permissionStatus(): Promise<Permission> {
   return (justRead ??= readPermission());
 }
 
-export function createBrowserReminders(): Reminders {
-  const reminders = createInProcessReminders(show, permissionStatus);
+export function createBrowserReminders(basics: Basics): Reminders {
+  const reminders = createInProcessReminders(basics, show, permissionStatus);
   // Once the page has gone, nothing can answer its notifications or take them down.
   window.addEventListener('pagehide', async () =>
     (await reminders.heldIds()).forEach(reminders.cancel),

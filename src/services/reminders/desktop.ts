@@ -1,21 +1,21 @@
 import { invoke } from '@tauri-apps/api/core';
 
 import { on, showWindow } from '../desktopShell';
-import { ringPassedAlarms } from '../wallClock';
+import type { Basics } from '../types';
 import { createInProcessReminders } from './inProcess';
-import { bodyWithNote, REMINDER_WORDS } from './notice';
+import { bodyWithNote, REMINDER_WORDS } from './notification';
 import type { Answer, Reminders } from './types';
 
-export function createDesktopReminders(): Reminders {
+export function createDesktopReminders(basics: Basics): Reminders {
   const awaitingAnswer = new Map<string, (answer: Answer) => void>();
 
-  on('heartbeat', ringPassedAlarms);
   on('notice-answer', ([id, answer]) => {
     awaitingAnswer.get(id)?.(answer);
     if (answer === 'open') void showWindow('main');
   });
 
   const reminders = createInProcessReminders(
+    basics,
     async (notice, answer) => {
       const { id, title, kind } = notice;
       const { accept, later } = REMINDER_WORDS[kind];

@@ -1,16 +1,17 @@
-import { wakeAt } from '../wallClock';
-import { schedulers, type Notice } from './notice';
+import type { Basics } from '../types';
+import { schedulers, type ReminderNotification } from './notification';
 import type { Answer, AnswerListener, Reminders } from './types';
 
 /** Shows a notification now, and gives the way to take it down. */
-export type ShowNotice = (
-  notice: Notice,
+export type ShowNotification = (
+  content: ReminderNotification,
   answer: (answer: Answer) => void,
 ) => Promise<() => void>;
 
 /** For platforms with no scheduler, where the running app keeps the time. */
 export function createInProcessReminders(
-  show: ShowNotice,
+  { clock, log }: Basics,
+  show: ShowNotification,
   permissionStatus: Reminders['permissionStatus'],
 ): Omit<Reminders, 'requestPermission'> {
   const removers = new Map<string, () => void>();
@@ -21,20 +22,20 @@ export function createInProcessReminders(
     removers.delete(id);
   }
 
-  async function schedule(notice: Notice): Promise<void> {
-    cancel(notice.id);
-    const stopWaiting = wakeAt(notice.fireAt, () => {
+  async function schedule(content: ReminderNotification): Promise<void> {
+    cancel(content.id);
+    const stopWaiting = clock.wakeAt(content.fireAt, () => {
       // If the system will not show it, the app's own prompt still does.
       const shown = show(
-        notice,
-        (answer) => void listener?.(notice.id, answer),
-      ).catch(() => null);
+        content,
+        (answer) => void listener?.(content.id, answer),
+      ).catch(log.caught('showing a reminder'));
       removers.set(
-        notice.id,
+        content.id,
         () => void shown.then((takeDown) => takeDown?.()),
       );
     });
-    removers.set(notice.id, stopWaiting);
+    removers.set(content.id, stopWaiting);
   }
 
   return {

@@ -2,15 +2,16 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import { answerJournal } from '../../../modules/answer-journal';
-import { reminderKind } from '../../domain/reminders';
-import { listenWhileClosed } from './whileClosed';
+import { reminderKind } from '../../domain/reminders/reminders';
+import type { Log } from '../log';
 import {
   bodyWithNote,
   REMINDER_WORDS,
   schedulers,
-  type Notice,
-} from './notice';
+  type ReminderNotification,
+} from './notification';
 import type { Answer, AnswerListener, Permission, Reminders } from './types';
+import { listenWhileClosed } from './whileClosed';
 
 const CHANNEL_ID = 'reminders';
 
@@ -51,7 +52,7 @@ function answerOf(action: string): Answer {
   return action === 'accept' || action === 'later' ? action : 'open';
 }
 
-function onAnswer(listener: AnswerListener): () => void {
+function onAnswer(listener: AnswerListener, log: Log): () => void {
   const journal = answerJournal();
 
   async function report(id: string, action: string): Promise<void> {
@@ -75,7 +76,7 @@ function onAnswer(listener: AnswerListener): () => void {
 
   const subscription =
     Notifications.addNotificationResponseReceivedListener(hear);
-  listenWhileClosed(hear);
+  listenWhileClosed(hear).catch(log.caught('listening while closed'));
   for (const [id, action] of Object.entries(journal?.read() ?? {}))
     void report(id, action);
   const launching = Notifications.getLastNotificationResponse();
@@ -83,7 +84,7 @@ function onAnswer(listener: AnswerListener): () => void {
   return () => subscription.remove();
 }
 
-export function createPhoneReminders(): Reminders {
+export function createPhoneReminders(log: Log): Reminders {
   Notifications.setNotificationHandler({
     handleNotification: async ({ request }) => ({
       shouldShowBanner: true,
@@ -99,8 +100,8 @@ export function createPhoneReminders(): Reminders {
     isRegistered = true;
   }
 
-  async function schedule(notice: Notice): Promise<void> {
-    const { id, kind, fireAt, title, body, note } = notice;
+  async function schedule(content: ReminderNotification): Promise<void> {
+    const { id, kind, fireAt, title, body, note } = content;
     await ensureRegistered();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
@@ -109,7 +110,7 @@ export function createPhoneReminders(): Reminders {
         // Android would squeeze a subtitle into the header line.
         ...(Platform.OS === 'ios'
           ? { body, ...(note && { subtitle: note }) }
-          : { body: bodyWithNote(notice) }),
+          : { body: bodyWithNote(content) }),
         interruptionLevel: 'timeSensitive',
         categoryIdentifier: kind,
         sound: true,
@@ -142,7 +143,7 @@ export function createPhoneReminders(): Reminders {
         ios: { allowAlert: true, allowSound: true },
       });
     },
-    onAnswer,
+    onAnswer: (listener) => onAnswer(listener, log),
     openSystemSettings: () => Linking.openSettings(),
   };
 }

@@ -1,4 +1,4 @@
-import type { Instant } from '../../domain/records';
+import type { Instant } from '../../domain/model/records';
 
 export type Permission = 'granted' | 'denied' | 'undetermined';
 

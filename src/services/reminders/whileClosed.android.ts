@@ -10,10 +10,10 @@ const TASK_NAME = 'reminder-answered';
 /** Only a background task hears "Later" when the app is not running. Call it as the bundle loads. */
 export function listenWhileClosed(
   report: (response: NotificationResponse) => Promise<void>,
-): void {
+): Promise<unknown> {
   defineTask<NotificationTaskPayload>(TASK_NAME, async ({ data }) => {
     if ('actionIdentifier' in data && data.actionIdentifier === 'later')
       await report(data);
   });
-  registerTaskAsync(TASK_NAME).catch(() => {});
+  return registerTaskAsync(TASK_NAME);
 }

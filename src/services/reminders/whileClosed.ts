@@ -3,4 +3,4 @@ import type { NotificationResponse } from 'expo-notifications';
 /** iOS has no such task. Its answers wait in the journal. */
 export const listenWhileClosed: (
   report: (response: NotificationResponse) => Promise<void>,
-) => void = () => {};
+) => Promise<unknown> = async () => {};

@@ -1,29 +1,22 @@
-import type { DueChoice } from '../../domain/dueTimes';
+import type { DueChoice } from '../../domain/due/dueTimes';
 import {
   addToBacklog,
   editTask,
   markDueSeen,
   type TaskEdit,
-} from '../../domain/editing';
-import type { Core } from '../core';
+} from '../../domain/tasks/editing';
 import { confirmation } from '../state';
+import type { ActionTools } from './tools';
 
 export interface BacklogActions {
   add(title: string, due: DueChoice | null): Promise<boolean>;
   /** Adds from outside the Backlog tab, where the new row is not there to see. */
   saveForLater(title: string): Promise<boolean>;
   edit(taskId: string, edit: TaskEdit): Promise<boolean>;
-  /** The due prompt is on screen. It stays until answered, but not past this run. */
-  showDuePrompt(taskId: string): Promise<void>;
-  dismissDue(taskIds: string[]): Promise<void>;
+  dismissDue(taskIds: string[]): Promise<boolean>;
 }
 
-export function createBacklogActions({
-  commit,
-  commitQuietly,
-  store,
-  sync,
-}: Core): BacklogActions {
+export function createBacklogActions({ commit }: ActionTools): BacklogActions {
   return {
     add: (title, due) =>
       commit(addToBacklog(title, due), ({ tasks: [task] = [] }) => ({
@@ -38,16 +31,6 @@ export function createBacklogActions({
     edit: (taskId, edit) =>
       commit(editTask(taskId, edit), () => ({ highlighted: { taskId } })),
 
-    showDuePrompt(taskId) {
-      store.setState({ promptedId: taskId });
-      return commitQuietly(markDueSeen([taskId]));
-    },
-
-    async dismissDue(taskIds) {
-      if (!(await commit(markDueSeen(taskIds)))) return;
-      if (taskIds.some((id) => id === store.getState().promptedId))
-        store.setState({ promptedId: null });
-      void sync.run('upkeep');
-    },
+    dismissDue: (taskIds) => commit(markDueSeen(taskIds)),
   };
 }

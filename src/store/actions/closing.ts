@@ -1,7 +1,11 @@
-import { closeTask, reopenTask, type Closing } from '../../domain/closing';
-import { rememberTitle } from '../../domain/titleHistory';
-import { findTask } from '../../domain/workspace';
-import type { Core } from '../core';
+import { findTask } from '../../domain/model/workspace';
+import {
+  closeTask,
+  reopenTask,
+  type Closing,
+} from '../../domain/tasks/closing';
+import { rememberTitle } from '../../domain/titles/titleHistory';
+import type { ActionTools } from './tools';
 
 export interface ClosingActions {
   finish(taskId: string): Promise<boolean>;
@@ -14,9 +18,9 @@ export interface ClosingActions {
 export function createClosingActions({
   commit,
   store,
-  feel,
+  confirmByTouch,
   loadHistory,
-}: Core): ClosingActions {
+}: ActionTools): ClosingActions {
   function close(taskId: string, closing: Closing): Promise<boolean> {
     return commit(
       closeTask(taskId, closing),
@@ -35,7 +39,7 @@ export function createClosingActions({
         };
         if (task.completedAt === null) return closed;
 
-        feel();
+        confirmByTouch();
         rememberTitle(titles, task.title, task.completedAt);
         const wasCurrent = before.current?.id === taskId;
         return {

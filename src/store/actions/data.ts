@@ -1,14 +1,18 @@
 import { countTasks, readRecords } from '../../db/reads';
 import { readStats } from '../../db/stats';
-import { replaceRecords } from '../../db/writes';
-import { setToggle } from '../../domain/editing';
-import type { Records, Toggle } from '../../domain/records';
-import { Refusal, type Change } from '../../domain/rule';
-import { checkCopySize, copyFileName, writeCopy } from '../../domain/savedCopy';
-import type { Period, Stats } from '../../domain/stats';
-import type { Core } from '../core';
+import {
+  checkCopySize,
+  copyFileName,
+  writeCopy,
+} from '../../domain/copies/savedCopy';
+import type { Change } from '../../domain/model/change';
+import type { Records, Toggle } from '../../domain/model/records';
+import { Refusal } from '../../domain/model/refusal';
+import type { Period, Stats } from '../../domain/stats/stats';
+import { setToggle } from '../../domain/tasks/editing';
 import { NO_DRAFTS } from '../drafts';
 import { confirmation, NO_TASK_REFERENCES, problem } from '../state';
+import type { ActionTools } from './tools';
 
 /** A copy that has passed every check, and waits for the user's Replace. */
 export interface CheckedCopy {
@@ -32,29 +36,20 @@ export function createDataActions({
   store,
   drafts,
   services,
-  sync,
   loadHistory,
-}: Core): DataActions {
-  function reportFailure(): false {
-    store.setState(problem());
-    return false;
-  }
+}: ActionTools): DataActions {
+  const { log } = services;
 
-  function replaceEverything(
+  async function replaceEverything(
     records: Change,
     whenDone: string,
   ): Promise<boolean> {
-    return queue(async (sql) => {
-      const workspace = await replaceRecords(sql, records);
-      store.setState({
-        ...NO_TASK_REFERENCES,
-        ...confirmation(whenDone),
-        workspace,
-      });
-      void loadHistory();
-      void sync.run('action');
-      return true;
-    }).catch(reportFailure);
+    const isSaved = await commit(
+      () => ({ ...records, replacesEverything: true }),
+      () => ({ ...NO_TASK_REFERENCES, ...confirmation(whenDone) }),
+    );
+    if (isSaved) void loadHistory();
+    return isSaved;
   }
 
   return {
@@ -67,8 +62,9 @@ export function createDataActions({
         const text = writeCopy(await queue(readRecords), Date.now());
         if (await services.files.save(copyFileName(Date.now()), text))
           store.setState(confirmation('Your copy is saved.'));
-      } catch {
-        reportFailure();
+      } catch (error) {
+        log.error('saving a copy', error);
+        store.setState(problem("Couldn't save the copy — try again"));
       }
     },
 
@@ -79,15 +75,15 @@ export function createDataActions({
         if (!file) return null;
         checkCopySize(file.size);
         // Loaded on demand, since the schema library is large and seldom needed.
-        const { readCopy } = await import('../../domain/copyReader');
+        const { readCopy } = await import('../../domain/copies/copyReader');
         return {
           records: readCopy(await file.read()),
           tasksHere: await queue(countTasks),
         };
       } catch (error) {
-        throw error instanceof Refusal
-          ? error
-          : new Refusal("That file couldn't be read. Try choosing it again.");
+        if (error instanceof Refusal) throw error;
+        log.error('reading a copy', error);
+        throw new Refusal("That file couldn't be read. Try choosing it again.");
       } finally {
         file?.release?.();
       }
@@ -98,8 +94,10 @@ export function createDataActions({
 
     async deleteAllData() {
       const isErased = await replaceEverything({}, 'All data is deleted.');
-      if (isErased) drafts.setState(NO_DRAFTS);
-      return isErased;
+      if (!isErased) return false;
+      drafts.setState(NO_DRAFTS);
+      log.clear();
+      return true;
     },
   };
 }

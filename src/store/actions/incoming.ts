@@ -1,9 +1,13 @@
-import { followLink } from '../../domain/liveActivity';
-import { dueReminder, openNudge, reminderKind } from '../../domain/reminders';
+import {
+  dueReminder,
+  openNudge,
+  reminderKind,
+} from '../../domain/reminders/reminders';
+import { followLink } from '../../domain/timer/liveActivity';
 import type { Answer } from '../../services/reminders/types';
-import type { Core } from '../core';
 import type { BacklogActions } from './backlog';
 import type { TimerActions } from './timer';
+import type { ActionTools } from './tools';
 
 /** What reaches the app from notifications and links. Anything stale only opens a tab. */
 export interface IncomingActions {
@@ -12,7 +16,7 @@ export interface IncomingActions {
 }
 
 export function createIncomingActions(
-  { store, commit, finishWrites }: Core,
+  { store, commit, finishWrites }: ActionTools,
   actions: TimerActions & BacklogActions,
 ): IncomingActions {
   const pickUp = async (taskId: string) =>

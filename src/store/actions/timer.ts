@@ -1,15 +1,15 @@
-import { keepParked } from '../../domain/editing';
-import { dismissNudge } from '../../domain/reminders';
-import type { Rule } from '../../domain/rule';
-import { pickUp, startTitled } from '../../domain/switching';
+import type { Rule } from '../../domain/model/rule';
+import { dismissNudge } from '../../domain/reminders/reminders';
+import { keepParked } from '../../domain/tasks/editing';
+import { pickUp, startTitled } from '../../domain/timer/switching';
 import {
   continueTimer,
   isLongSession,
   keepLongSession,
   pauseTimer,
   trimLongSession,
-} from '../../domain/timing';
-import type { Core } from '../core';
+} from '../../domain/timer/timing';
+import type { ActionTools } from './tools';
 
 /** Each write resolves to false if it changed nothing because of a problem. */
 export interface TimerActions {
@@ -29,11 +29,11 @@ export interface TimerActions {
 export function createTimerActions({
   commit,
   store,
-  feel,
-}: Core): TimerActions {
+  confirmByTouch,
+}: ActionTools): TimerActions {
   const begin = (rule: Rule) =>
     commit(rule, () => {
-      feel();
+      confirmByTouch();
       return { offeredId: null, destination: 'Focus' };
     });
 

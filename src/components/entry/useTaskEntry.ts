@@ -1,0 +1,125 @@
+import { useId, useMemo, useRef, useState } from 'react';
+
+import {
+  isTask,
+  pickUpHint,
+  suggest,
+  type Suggestion,
+} from '../../domain/titles/suggestions';
+import { checkTitle } from '../../domain/titles/titles';
+import { useDraft, useRuntime, useStoreState } from '../../hooks/useRuntime';
+import type { SuggestionListProps } from './SuggestionList';
+import type { TitleFieldProps } from './TitleField';
+
+interface Options {
+  /** Offered while nothing is typed. */
+  whenEmpty: Suggestion[];
+  /** They also stay while what is typed matches nothing. */
+  keepsOffering?: boolean;
+  /** For the task being parked. */
+  note?: string;
+  onDone?: () => void;
+}
+
+export interface TaskEntry {
+  field: Omit<TitleFieldProps, 'label'>;
+  list: SuggestionListProps;
+  /** What is typed, cleaned. */
+  text: string;
+  isValid: boolean;
+  start(): void;
+  saveForLater(): void;
+}
+
+/** Naming the next task, with suggestions: the same on Focus and in the Switch sheet. */
+export function useTaskEntry({
+  whenEmpty,
+  keepsOffering,
+  note,
+  onDone,
+}: Options): TaskEntry {
+  const { actions, drafts } = useRuntime();
+  const workspace = useStoreState((state) => state.workspace);
+  const history = useStoreState((state) => state.history);
+  const [value, setValue] = useDraft('task');
+  const [highlighted, setHighlighted] = useState<Suggestion | null>(null);
+  const [isListClosed, setListClosed] = useState(false);
+  const isSaving = useRef(false);
+  const listId = useId();
+
+  const { text, isValid } = checkTitle(value);
+  const matches = useMemo(
+    () => (isValid ? suggest(workspace, history.titles, text) : []),
+    [workspace, history, text, isValid],
+  );
+  const isSearch = matches.length > 0 && !isListClosed;
+  const otherwise = text && !keepsOffering ? [] : whenEmpty;
+  const options = isSearch ? matches : otherwise;
+  const activeIndex = highlighted ? options.indexOf(highlighted) : -1;
+
+  // The draft is read at the press, to catch a last change that has not been drawn, and stays if the save fails.
+  async function save(
+    action: (typed: string) => Promise<boolean>,
+  ): Promise<void> {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    const isSaved = await action(drafts.getState().task);
+    isSaving.current = false;
+    if (!isSaved) return;
+    setValue('');
+    onDone?.();
+  }
+
+  const start = () => void save((typed) => actions.start(typed, note));
+  const choose = (option: Suggestion) =>
+    void save(() =>
+      isTask(option)
+        ? actions.pickUp(option.id, note)
+        : actions.start(option.title, note),
+    );
+
+  function onKey(key: string): boolean {
+    if (options.length === 0) return false;
+    if (key === 'ArrowDown') setHighlighted(options[activeIndex + 1] ?? null);
+    else if (key === 'ArrowUp')
+      setHighlighted(
+        options[(activeIndex < 0 ? options.length : activeIndex) - 1] ?? null,
+      );
+    else if (key === 'Escape' && (isSearch || activeIndex >= 0)) {
+      setHighlighted(null);
+      setListClosed(true);
+    } else return false;
+    return true;
+  }
+
+  return {
+    field: {
+      value,
+      onChange(next) {
+        setValue(next);
+        setHighlighted(null);
+        setListClosed(false);
+      },
+      onSubmit(typed) {
+        const option = options[activeIndex];
+        if (option) choose(option);
+        else if (checkTitle(typed).isValid) start();
+      },
+      onKey,
+      hint: isValid ? pickUpHint(workspace, text) : null,
+      listId: options.length > 0 ? listId : undefined,
+      activeOptionId: activeIndex >= 0 ? `${listId}-${activeIndex}` : undefined,
+    },
+    list: {
+      id: listId,
+      options,
+      typed: isSearch ? text : '',
+      activeIndex,
+      onChoose: choose,
+    },
+    text,
+    isValid,
+    start,
+    saveForLater: () => void save(actions.saveForLater),
+  };
+}

@@ -1,0 +1,12 @@
+import type { Instant, Records } from './records';
+
+/**
+ * The records that one action writes, in order: a task that stops being
+ * current comes before the one that takes its place.
+ */
+export interface Change extends Partial<Records> {
+  /** Sets `returnedAt` on the switches that parked this task. */
+  returned?: { taskId: string; at: Instant };
+  /** Every stored record goes first. */
+  replacesEverything?: true;
+}

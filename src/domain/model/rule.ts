@@ -1,0 +1,14 @@
+import type { Change } from './change';
+import type { Instant } from './records';
+import type { Workspace } from './workspace';
+
+export interface RuleContext {
+  now: Instant;
+  newId: () => string;
+}
+
+/** Gives null when there is nothing to do, which makes repeats harmless. */
+export type Rule = (
+  workspace: Workspace,
+  context: RuleContext,
+) => Change | null;

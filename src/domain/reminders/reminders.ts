@@ -1,0 +1,125 @@
+import type { Instant, Task } from '../model/records';
+import type { Rule } from '../model/rule';
+import type { Workspace } from '../model/workspace';
+import { SECOND } from '../time/durations';
+
+/** iOS keeps 64 pending notifications. This leaves the nudge room. */
+const MOST_DUE_REMINDERS = 60;
+
+export interface Reminder {
+  /** Follows from the stored records, so scheduling again replaces and never doubles. */
+  id: string;
+  kind: 'return' | 'due';
+  task: Task;
+  fireAt: Instant;
+}
+
+const KINDS = ['return', 'due'] as const;
+
+/** Undefined for a notification that is not a reminder. */
+export function reminderKind(id: string): Reminder['kind'] | undefined {
+  return KINDS.find((kind) => id.startsWith(`${kind}.`));
+}
+
+/** The unanswered nudge, whether or not its time has come. */
+export function openNudge({
+  lastSwitch,
+  parked,
+  settings,
+}: Workspace): Reminder | null {
+  if (
+    !lastSwitch ||
+    lastSwitch.nudgeDismissed ||
+    lastSwitch.returnedAt !== null
+  )
+    return null;
+  const task = parked.find(({ id }) => id === lastSwitch.fromTaskId);
+  if (!task || !settings.returnRemindersOn) return null;
+  return {
+    id: `return.${lastSwitch.id}`,
+    kind: 'return',
+    task,
+    fireAt: lastSwitch.at + settings.returnDelaySec * SECOND,
+  };
+}
+
+export const dismissNudge: Rule = ({ lastSwitch }) =>
+  lastSwitch && !lastSwitch.nudgeDismissed
+    ? { switches: [{ ...lastSwitch, nudgeDismissed: true }] }
+    : null;
+
+export function dueReminder(task: Task): Reminder | null {
+  return task.dueAt === null
+    ? null
+    : {
+        id: `due.${task.id}.${task.dueAt}`,
+        kind: 'due',
+        task,
+        fireAt: task.dueAt,
+      };
+}
+
+/** Unanswered due reminders, soonest first. */
+export function openDueReminders({ backlog, settings }: Workspace): Reminder[] {
+  if (!settings.dueRemindersOn) return [];
+  return backlog
+    .filter((task) => !task.dueSeen)
+    .flatMap((task) => dueReminder(task) ?? []);
+}
+
+export interface ReminderPlan {
+  /** To be scheduled. */
+  ahead: Reminder[];
+  /** Never sent now, but left in the notification centre if they are there. */
+  passed: Reminder[];
+}
+
+export function planReminders(
+  workspace: Workspace,
+  now: Instant,
+): ReminderPlan {
+  const nudge = openNudge(workspace);
+  const nudges = nudge ? [nudge] : [];
+  const due = openDueReminders(workspace);
+  const isAhead = ({ fireAt }: Reminder) => fireAt > now;
+  return {
+    ahead: [
+      ...nudges.filter(isAhead),
+      ...due.filter(isAhead).slice(0, MOST_DUE_REMINDERS),
+    ],
+    passed: [...nudges, ...due].filter((reminder) => !isAhead(reminder)),
+  };
+}
+
+/** Stores on each record the id of the notification that the system holds for it. */
+export function recordNotificationIds(heldIds: ReadonlySet<string>): Rule {
+  const held = (reminder: Reminder | null) =>
+    reminder && heldIds.has(reminder.id) ? reminder.id : null;
+  return (workspace) => {
+    const tasks = workspace.backlog.flatMap((task) => {
+      const dueNotificationId = held(dueReminder(task));
+      return dueNotificationId === task.dueNotificationId
+        ? []
+        : { ...task, dueNotificationId };
+    });
+    const { lastSwitch } = workspace;
+    const returnNotificationId = held(openNudge(workspace));
+    const switches =
+      lastSwitch && returnNotificationId && !lastSwitch.returnNotificationId
+        ? [{ ...lastSwitch, returnNotificationId }]
+        : [];
+    return tasks.length + switches.length > 0 ? { tasks, switches } : null;
+  };
+}
+
+/** Until a reminder has been called for, their being off is not worth a banner. */
+export function needsReminders({
+  lastSwitch,
+  backlog,
+  settings,
+}: Workspace): boolean {
+  return (
+    (settings.returnRemindersOn && lastSwitch !== null) ||
+    (settings.dueRemindersOn && backlog.some((task) => task.dueAt !== null))
+  );
+}

@@ -1,0 +1,115 @@
+import type { Instant, Session } from '../model/records';
+import { dayStart } from '../time/calendar';
+import { MINUTE } from '../time/durations';
+
+const CHART_DAYS = 30;
+
+export type Period = 'today' | 'allTime';
+export type Span = Pick<Session, 'startedAt' | 'endedAt'>;
+
+/** Counted by the database over the period, without deleted tasks. */
+export interface Counts {
+  started: number;
+  completed: number;
+  /** The time of the tasks completed. */
+  completedMs: number;
+  interruptions: number;
+  /** Every closed session, of any day. Only All time uses it. */
+  bankedMs: number;
+}
+
+export interface ChartPoint {
+  at: Instant;
+  ms: number;
+}
+
+export interface Stats {
+  period: Period;
+  /** Nothing to show yet: no finish, no switch and under a minute of focus. */
+  isEmpty: boolean;
+  focusMs: number;
+  completed: number;
+  interruptions: number;
+  averageMs: number | null;
+  completionPercent: number | null;
+  /** Today: the running total at each turn of the line. All time: one total for each day. */
+  chart: ChartPoint[];
+}
+
+export function periodBounds(
+  period: Period,
+  now: Instant,
+): [from: Instant, to: Instant] {
+  return period === 'today'
+    ? [dayStart(now), dayStart(now, 1)]
+    : [Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER];
+}
+
+export function chartStart(period: Period, now: Instant): Instant {
+  return dayStart(now, period === 'today' ? 0 : 1 - CHART_DAYS);
+}
+
+function timeWithin(
+  spans: Span[],
+  from: Instant,
+  to: Instant,
+  now: Instant,
+): number {
+  return spans.reduce(
+    (sum, { startedAt, endedAt }) =>
+      sum +
+      Math.max(0, Math.min(endedAt ?? now, to) - Math.max(startedAt, from)),
+    0,
+  );
+}
+
+function runningTotal(spans: Span[], now: Instant): ChartPoint[] {
+  const [from, to] = periodBounds('today', now);
+  const turns = spans.flatMap(({ startedAt, endedAt }) => [
+    startedAt,
+    endedAt ?? now,
+  ]);
+  const instants = new Set(
+    [from, now, ...turns].map((at) => Math.min(Math.max(at, from), to)),
+  );
+  return [...instants]
+    .sort((a, b) => a - b)
+    .map((at) => ({ at, ms: timeWithin(spans, from, at, now) }));
+}
+
+function dailyTotals(spans: Span[], now: Instant): ChartPoint[] {
+  return Array.from({ length: CHART_DAYS }, (_, index) => {
+    const at = dayStart(now, index + 1 - CHART_DAYS);
+    return { at, ms: timeWithin(spans, at, dayStart(at, 1), now) };
+  });
+}
+
+/** `spans` are the sessions that end after `chartStart`, and the open one. */
+export function summarise(
+  period: Period,
+  counts: Counts,
+  spans: Span[],
+  now: Instant,
+): Stats {
+  const { started, completed, completedMs, interruptions, bankedMs } = counts;
+  const [from, to] = periodBounds(period, now);
+  const open = spans.filter(({ endedAt }) => endedAt === null);
+  const focusMs =
+    period === 'today'
+      ? timeWithin(spans, from, to, now)
+      : bankedMs + timeWithin(open, from, to, now);
+  return {
+    period,
+    isEmpty: focusMs < MINUTE && completed + interruptions === 0,
+    focusMs,
+    completed,
+    interruptions,
+    averageMs: completed > 0 ? Math.floor(completedMs / completed) : null,
+    completionPercent:
+      started > 0
+        ? Math.min(100, Math.floor((completed * 100) / started))
+        : null,
+    chart:
+      period === 'today' ? runningTotal(spans, now) : dailyTotals(spans, now),
+  };
+}

@@ -1,0 +1,85 @@
+import { isAhead, requireFuture, type DueChoice } from '../due/dueTimes';
+import {
+  newTask,
+  type Instant,
+  type Task,
+  type Toggle,
+} from '../model/records';
+import type { Rule } from '../model/rule';
+import { findTask } from '../model/workspace';
+import { DAY } from '../time/durations';
+import { checkTitle, requireTitle } from '../titles/titles';
+
+const LONG_PARKED_MS = 7 * DAY;
+
+export interface TaskEdit {
+  title?: string;
+  /** Null clears the due time. Left out, it stays exactly, even if it has passed. */
+  due?: DueChoice | null;
+}
+
+/** Lets a form hold back what these rules would refuse, since its fields already say why. */
+export function canSave(
+  title: string,
+  due: TaskEdit['due'],
+  now: Instant,
+): boolean {
+  return checkTitle(title).isValid && (!due || isAhead(due, now));
+}
+
+function updateTask(
+  taskId: string,
+  update: (task: Task, now: Instant) => Task,
+): Rule {
+  return (workspace, { now }) => {
+    const task = findTask(workspace, taskId);
+    return task ? { tasks: [update(task, now)] } : null;
+  };
+}
+
+function withDue(task: Task, due: DueChoice | null, now: Instant): Task {
+  return {
+    ...task,
+    dueAt: due && requireFuture(due, now),
+    dueNotificationId: null,
+    dueSeen: false,
+  };
+}
+
+export function addToBacklog(title: string, due: DueChoice | null): Rule {
+  return (_, { now, newId }) => ({
+    tasks: [
+      withDue(newTask(newId(), requireTitle(title), 'backlog', now), due, now),
+    ],
+  });
+}
+
+export function editTask(taskId: string, { title, due }: TaskEdit): Rule {
+  return updateTask(taskId, (task, now) => {
+    const renamed = { ...task, title: requireTitle(title ?? task.title) };
+    return due === undefined ? renamed : withDue(renamed, due, now);
+  });
+}
+
+export function markDueSeen(taskIds: string[]): Rule {
+  return ({ backlog }) => {
+    const unseen = backlog.filter(
+      (task) => !task.dueSeen && taskIds.includes(task.id),
+    );
+    return unseen.length > 0
+      ? { tasks: unseen.map((task) => ({ ...task, dueSeen: true })) }
+      : null;
+  };
+}
+
+export function longParkedFrom(task: Task): Instant {
+  return (task.keptAt ?? task.parkedAt ?? Infinity) + LONG_PARKED_MS;
+}
+
+export function keepParked(taskId: string): Rule {
+  return updateTask(taskId, (task, now) => ({ ...task, keptAt: now }));
+}
+
+export function setToggle(toggle: Toggle, isOn: boolean): Rule {
+  return ({ settings }) => ({ settings: { ...settings, [toggle]: isOn } });
+}

@@ -1,0 +1,6 @@
+import type { LiveActivity } from '../types';
+
+/** Only iOS has one. */
+export function createDynamicIsland(): LiveActivity | null {
+  return null;
+}

@@ -1,0 +1,19 @@
+import type { Queue } from '../../db/queue';
+import type { Services } from '../../services/types';
+import type { DraftStore } from '../drafts';
+import type { AppStore } from '../state';
+import type { SystemSync } from '../systemSync';
+import type { Writer } from '../writer';
+
+/** What each group of actions is built from. */
+export interface ActionTools extends Writer {
+  store: AppStore;
+  drafts: DraftStore;
+  services: Services;
+  queue: Queue;
+  sync: SystemSync;
+  finishWrites(): Promise<void>;
+  loadHistory(): Promise<void>;
+  /** A light haptic tap that cannot fail. */
+  confirmByTouch(): void;
+}

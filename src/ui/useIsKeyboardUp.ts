@@ -1,0 +1,5 @@
+import { useKeyboardHeight } from './useKeyboardHeight';
+
+export function useIsKeyboardUp(): boolean {
+  return useKeyboardHeight() > 0;
+}
