@@ -105,6 +105,14 @@ export function drive(page) {
       await page.reload();
       await page.getByRole('tab', { name: 'Focus' }).click();
     },
+    setHidden: (isHidden) =>
+      page.evaluate((value) => {
+        Object.defineProperty(document, 'visibilityState', {
+          value: value ? 'hidden' : 'visible',
+          configurable: true,
+        });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }, isHidden),
     notifications: () =>
       page.evaluate(() =>
         window.notifications.map(({ title, body, isOpen }) => ({

@@ -140,6 +140,10 @@ for (const textScale of [1, 1.5, 2]) {
         await app.press('Switch');
         await sweep('Switch');
         await app.press('Cancel');
+        await page.getByRole('button', { name: /^Fix the time/ }).click();
+        await app.press('Started 1 hour earlier');
+        await sweep('Fix the time');
+        await app.press('Save');
         for (const tab of ['Backlog', 'Stats', 'Settings']) {
           await app.tab(tab);
           await sweep(tab);

@@ -1,14 +1,5 @@
 import { expect, test } from './app.mjs';
 
-const setHidden = (page, isHidden) =>
-  page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', {
-      value: value ? 'hidden' : 'visible',
-      configurable: true,
-    });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, isHidden);
-
 /** What changes on the page, and how many calls reach the database, in the next three seconds. */
 async function watchTicks(page) {
   await page.evaluate(() => {
@@ -52,11 +43,11 @@ test('a hidden tab draws nothing, keeps its title ticking, and catches up', asyn
   app,
   page,
 }) => {
-  await setHidden(page, true);
+  await app.setHidden(true);
   const before = await page.title();
   expect(await watchTicks(page)).toEqual({ changed: [], databaseCalls: 0 });
   expect(await page.title()).not.toBe(before);
 
-  await setHidden(page, false);
+  await app.setHidden(false);
   await expect(app.timer).toHaveText((await page.title()).slice(0, 8));
 });

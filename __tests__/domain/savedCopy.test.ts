@@ -8,7 +8,7 @@ const SAMPLE = readFileSync(
   'utf8',
 );
 const read = (contents) =>
-  readCopy(Uint8Array.from(Buffer.from(contents)).buffer);
+  readCopy(Uint8Array.from(Buffer.from(contents)).buffer, Date.now());
 
 function changed(change) {
   const file = JSON.parse(SAMPLE);
@@ -34,7 +34,7 @@ test('added fields may be absent, and then no old nudge comes back', () => {
   const bare = JSON.stringify(JSON.parse(SAMPLE), (key, value) =>
     /^(note|dueSeen|kept|nudgeDismissed)$/.test(key) ? undefined : value,
   );
-  expect(read(bare).switches).toMatchObject([{ nudgeDismissed: true }]);
+  expect(read(bare).records.switches).toMatchObject([{ nudgeDismissed: true }]);
 });
 
 test('a task left running in the file comes back paused at the last moment known', () => {
@@ -45,14 +45,25 @@ test('a task left running in the file comes back paused at the last moment known
   expect(read(running)).toEqual(read(SAMPLE));
 });
 
+test('sessions that overlap are shortened, and their tasks’ time with them', () => {
+  const { records, mended } = read(
+    changed(({ tasks, sessions }) => {
+      sessions[1].startedAt = sessions[0].startedAt;
+      tasks[1].accumulatedMs += tasks[0].accumulatedMs;
+    }),
+  );
+  expect([mended, records.tasks]).toEqual([1, read(SAMPLE).records.tasks]);
+});
+
 test.each([
+  [SAMPLE.replaceAll('2027-01-06', '2027-01-08'), /lies in the future/],
   ['', /empty/],
   ['title,due\nTaxes,tomorrow', /isn't valid JSON/],
   [SAMPLE.slice(0, -40), /cut short/],
   [Buffer.from(`\ufeff${SAMPLE}`, 'utf16le'), /isn't UTF-8/],
   ['null', /isn't a saved copy/],
   ['{"name": "some-package"}', /isn't a saved copy/],
-  [changed((file) => (file.format = 2)), /newer version/],
+  [changed((file) => (file.format = 3)), /newer version/],
   [changed((file) => delete file.sessions), /sessions should be a list/],
   [
     changed(({ tasks }) => (tasks[1].title = 'x'.repeat(121))),

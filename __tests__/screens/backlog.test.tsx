@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { DAY, HOUR, MINUTE } from '../../src/domain/time/durations';
+import { HOUR, MINUTE } from '../../src/domain/time/durations';
 import {
   addForLater,
   andSettle,
@@ -74,12 +74,14 @@ test('a relative time counts from the moment of saving', async () => {
 });
 
 test('of a chip and a typed time, the later choice wins', async () => {
+  await type(BACKLOG_FIELD, 'x');
   await press('In 1 hour');
   await addForLater('Oven in 5 min');
   expect(device.task('Oven').dueAt).toBe(Date.now() + 5 * MINUTE);
 });
 
 test('quick chips offer only future times', async () => {
+  await type(BACKLOG_FIELD, 'Stretch');
   expect(button('This evening')).toBeOnTheScreen();
   await pass(device, 4 * HOUR);
   expect(screen.queryByText('This evening')).toBeNull();
@@ -101,6 +103,7 @@ test('a past time is refused, and the draft kept', async () => {
 
 test('a failed add gives the text and its time back', async () => {
   device.faults.failAll = true;
+  await type(BACKLOG_FIELD, 'x');
   await press('In 1 hour');
   await addForLater('Stretch');
   expect(screen.getByLabelText(BACKLOG_FIELD)).toHaveDisplayValue('Stretch');
@@ -200,7 +203,7 @@ test('two due in the same minute are prompted in turn', async () => {
 test('a time that passed while the app was closed is asked until it is answered', async () => {
   await addForLater('Stretch in 20m');
   quit(device);
-  await device.wait(DAY / 4);
+  await device.wait(2 * HOUR);
   await openApp(device);
   expect(screen.getByText('Ready for this?')).toBeOnTheScreen();
   quit(device);

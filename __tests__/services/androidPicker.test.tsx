@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render } from '@testing-library/react-native';
 
-import { DuePicker } from '../../src/components/due/DuePicker.android';
+import { TimePicker } from '../../src/components/timePicker/TimePicker.android';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
@@ -11,7 +11,7 @@ const dialog = () => DateTimePickerAndroid.open.mock.lastCall[0];
 
 test('Android asks for a date, then a time, and backing out picks nothing', () => {
   const [onPick, onClose] = [jest.fn(), jest.fn()];
-  render(<DuePicker initial={Date.now()} onPick={onPick} onClose={onClose} />);
+  render(<TimePicker value={Date.now()} onPick={onPick} onClose={onClose} />);
   expect(dialog().mode).toBe('date');
   dialog().onValueChange({}, new Date(2027, 1, 3, 14));
   expect(dialog()).toMatchObject({ mode: 'time', is24Hour: true });

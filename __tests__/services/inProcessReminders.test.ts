@@ -1,5 +1,6 @@
 import { DAY, HOUR, SECOND } from '../../src/domain/time/durations';
 import { createClock } from '../../src/services/clock/clock';
+import { PHONE_HABITS } from '../../src/services/clock/jumps';
 import { createInProcessReminders } from '../../src/services/reminders/inProcess';
 import { settle } from '../support/device';
 
@@ -8,7 +9,7 @@ beforeEach(() => {
   takeDown = jest.fn();
   show = jest.fn(async () => takeDown);
   reminders = createInProcessReminders(
-    { clock: createClock(), log: { caught: () => () => {} } },
+    { clock: createClock(PHONE_HABITS), log: { caught: () => () => {} } },
     show,
     async () => 'granted',
   );

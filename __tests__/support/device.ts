@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { startRuntime } from '../../src/init/runtime';
 import { createClock } from '../../src/services/clock/clock';
+import { PHONE_HABITS } from '../../src/services/clock/jumps';
 import { createLog } from '../../src/services/log';
 import { createMemoryReminders } from './memoryReminders';
 import { openSqlite } from './sqlite';
@@ -38,6 +39,7 @@ export function createDevice(databasePath?) {
     ...storage,
     reminders: createMemoryReminders(),
     activity: createRecordingActivity(),
+    habits: PHONE_HABITS,
     savedFile: null,
     fileToPick: null,
     openLink: null,
@@ -45,7 +47,7 @@ export function createDevice(databasePath?) {
 
     async launch() {
       device.runtime = startRuntime({
-        clock: createClock(),
+        clock: createClock(device.habits),
         log: createLog(device.services.draftStorage),
         ...device.services,
       });
@@ -59,11 +61,21 @@ export function createDevice(databasePath?) {
       return device.launch();
     },
 
-    /** Time passes with the app's timers held, as in sleep or with the app closed. */
+    /** Time passes with the app's timers held, as in a pocket or with the app closed. */
     async wait(ms) {
-      jest.setSystemTime(Date.now() + ms);
+      globalThis.skipTime(ms);
       device.reminders.fireDue();
       await settle();
+    },
+
+    /** The wall clock moves, and no time passes. To a computer, a move forward looks like sleep. */
+    async moveClock(ms, app = 'open') {
+      if (app === 'closed') device.kill();
+      jest.setSystemTime(Date.now() + ms);
+      if (app === 'closed') await device.launch();
+      else device.runtime.services.clock.beat();
+      await settle();
+      device.reminders.fireDue();
     },
 
     /** Runs an action and all that follows from it. */

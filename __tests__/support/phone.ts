@@ -72,7 +72,7 @@ export async function launchedPhone(os) {
       system.endProcess();
     },
     async wait(ms) {
-      jest.setSystemTime(Date.now() + ms);
+      globalThis.skipTime(ms);
       system.fireDue();
       await settle();
     },

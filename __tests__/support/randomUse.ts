@@ -18,7 +18,16 @@ const due = fc.option(
 );
 const position = fc.nat(20);
 
+const by = fc
+  .constantFrom(-600, -30, -5, 5, 30)
+  .map((minutes) => minutes * MINUTE);
+const fix = fc.oneof(fc.constantFrom('remove', 'trim', 'leaveOutSleep'), {
+  weight: 3,
+  arbitrary: fc.record({ startedAt: by, endedAt: by }, { requiredKeys: [] }),
+});
+
 const step = (name, args = [], weight = 1) => ({
+  name,
   weight,
   arbitrary: fc.tuple(fc.constant(name), ...args),
 });
@@ -32,8 +41,11 @@ export const USER_STEPS = [
   step('pause'),
   step('continueTimer'),
   step('dismissNudge'),
-  step('trimLongSession'),
-  step('keepLongSession'),
+  step('fixSession', [position, fix], 3),
+  step('keepSession', [position]),
+  step('reopen', [position]),
+  step('dismissDue', [position]),
+  step('snoozeDue', [position]),
   step('keepParked', [position]),
   step('add', [title, due], 2),
   step('edit', [position, fc.record({ title, due }, { requiredKeys: [] })]),
@@ -51,10 +63,14 @@ export const USER_STEPS = [
 export const MISHAPS = [
   step('relaunch', [], 2),
   step('wait', [fc.constantFrom(20 * SECOND, 8 * DAY)]),
-  step('setClockBack', [
-    fc.constantFrom(30 * SECOND, HOUR, 2 * DAY),
-    fc.boolean(),
-  ]),
+  step(
+    'moveClock',
+    [
+      fc.constantFrom(-30 * SECOND, -HOUR, HOUR, -2 * DAY, 2 * DAY, 3 * HOUR),
+      fc.constantFrom('open', 'closed'),
+    ],
+    3,
+  ),
   step('failStatement', [fc.integer({ min: 1, max: 6 })], 2),
   step('permission', [fc.constantFrom('granted', 'granted', 'denied')]),
   step('answer', [position, fc.constantFrom('accept', 'later', 'open')], 2),
@@ -66,12 +82,20 @@ export const randomUse = (steps) =>
 export async function perform(device, [name, ...args]) {
   const pick = (list) => list[args[0] % list.length];
 
-  if (['wait', 'relaunch', 'failStatement'].includes(name)) {
+  if (['wait', 'relaunch', 'failStatement', 'moveClock'].includes(name)) {
     await device[name](...args);
-  } else if (name === 'setClockBack') {
-    jest.setSystemTime(Date.now() - args[0]);
-    if (args[1]) await device.relaunch();
-    else device.runtime.services.clock.beat();
+  } else if (name.endsWith('Session')) {
+    // The latest few are the ones with neighbours that are still changing.
+    const session = pick(device.rows('sessions').slice(-4));
+    const moved = ([end, ms]) => [end, (session[end] ?? Date.now()) + ms];
+    if (session)
+      await device.act(
+        name,
+        session.id,
+        typeof args[1] === 'object'
+          ? Object.fromEntries(Object.entries(args[1]).map(moved))
+          : args[1],
+      );
   } else if (name === 'permission') {
     device.reminders.permission = args[0];
     globalThis.setAppState('active');

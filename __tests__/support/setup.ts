@@ -26,6 +26,14 @@ beforeEach(() => {
     now: new Date(2027, 0, 6, 14),
     doNotFake: ['queueMicrotask', 'nextTick'],
   });
+  // Real time passing moves the steady clock too. Setting the system time alone is a jump.
+  const steady = performance.now.bind(performance);
+  let skippedMs = 0;
+  performance.now = () => steady() + skippedMs;
+  globalThis.skipTime = (ms) => {
+    skippedMs += ms;
+    jest.setSystemTime(Date.now() + ms);
+  };
 });
 
 afterEach(() => jest.clearAllTimers());

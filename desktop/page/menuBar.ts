@@ -44,15 +44,11 @@ export function startMenuBar({
     await showWindow('popover');
   }
 
-  const unlessForgotten =
-    (command: (taskId: string) => Promise<unknown>) => (taskId: string) =>
-      actions.mustAskFirst() ? showWindow('main') : command(taskId);
-
   const commands: Record<Command, (taskId: string) => Promise<unknown>> = {
-    popover: unlessForgotten(openPopover),
-    pickUp: unlessForgotten(actions.pickUp),
-    finish: unlessForgotten(actions.finish),
-    pause: unlessForgotten(actions.pause),
+    popover: openPopover,
+    pickUp: actions.pickUp,
+    finish: actions.finish,
+    pause: actions.pause,
     continue: actions.continueTimer,
     open: () => showWindow('main'),
     quit: () => finishWrites().then(() => invoke('quit')),
@@ -63,9 +59,6 @@ export function startMenuBar({
     // A menu cannot say that a save failed, but the window can.
     if ((await commands[command as Command]?.(taskId)) === false)
       await showWindow('main');
-  });
-  on('notice-answer', ([, answer]) => {
-    if (answer === 'accept' && actions.mustAskFirst()) void showWindow('main');
   });
   on('start-typed', async (title) => {
     const isSaved = await actions.start(title);

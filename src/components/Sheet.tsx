@@ -23,6 +23,9 @@ interface Props {
   onCancel?: () => void;
   /** Closing would lose something, so a stray tap or drag does not. */
   hasUnsaved?: boolean;
+  closeLabel?: string;
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -37,6 +40,8 @@ export function Sheet({
   onClose,
   onCancel = onClose,
   hasUnsaved,
+  closeLabel = 'Cancel',
+  footer,
   children,
 }: Props): ReactNode {
   const isWide = useIsWide();
@@ -74,7 +79,7 @@ export function Sheet({
                 {!isWide && <View style={styles.handle} />}
                 <View style={styles.header}>
                   <SectionLabel style={layout.shrink}>{name}</SectionLabel>
-                  <Button label="Cancel" kind="ghost" onPress={onCancel} />
+                  <Button label={closeLabel} kind="ghost" onPress={onCancel} />
                 </View>
               </View>
             }
@@ -98,6 +103,7 @@ export function Sheet({
               </View>
             </ScrollView>
             <View style={layout.column}>
+              {footer && <View style={styles.footer}>{footer}</View>}
               <MessageToast />
             </View>
           </Draggable>
@@ -141,6 +147,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.gutter,
     paddingRight: space.sm,
   },
+  footer: { gap: space.sm, paddingVertical: space.md },
   scroll: { flexGrow: 0 },
   content: { gap: space.md, padding: space.gutter, paddingTop: space.sm },
 });

@@ -54,6 +54,30 @@ const MIGRATIONS = [
     liveActivityOn INTEGER NOT NULL
   ) STRICT;
   `,
+  `
+  ALTER TABLE tasks ADD COLUMN dueAnsweredAt INTEGER;
+  ALTER TABLE tasks ADD COLUMN dueCountedFrom INTEGER;
+  ALTER TABLE tasks ADD COLUMN dueSnoozedFrom INTEGER;
+  ALTER TABLE tasks ADD COLUMN dueNotified INTEGER NOT NULL DEFAULT 0;
+  UPDATE tasks SET dueAnsweredAt = dueAt WHERE dueSeen;
+  ALTER TABLE tasks DROP COLUMN dueSeen;
+
+  ALTER TABLE sessions ADD COLUMN keptAt INTEGER;
+  ALTER TABLE sessions ADD COLUMN sleeps TEXT;
+  -- Keep was offered at 12 hours, and a session of exactly that length was trimmed.
+  UPDATE sessions SET keptAt = coalesce(endedAt, startedAt + 43200000) WHERE kept OR endedAt - startedAt = 43200000;
+  ALTER TABLE sessions DROP COLUMN kept;
+  CREATE INDEX sessions_by_task ON sessions (taskId);
+
+  ALTER TABLE switches ADD COLUMN nudgeNotified INTEGER NOT NULL DEFAULT 0;
+  UPDATE switches SET nudgeDismissed = 1 WHERE NOT nudgeDismissed AND rowid < (SELECT max(rowid) FROM switches);
+
+  CREATE TABLE clock (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    seenAt INTEGER,
+    jumps TEXT NOT NULL
+  ) STRICT;
+  `,
 ];
 
 export class NewerDatabaseError extends Error {}
@@ -71,8 +95,8 @@ export async function migrate(sql: Sql): Promise<void> {
   );
 
   if (version === MIGRATIONS.length) return;
-  await inTransaction(sql, () =>
-    sql.exec(
+  await inTransaction(sql, (transaction) =>
+    transaction.exec(
       `${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${MIGRATIONS.length}`,
     ),
   );

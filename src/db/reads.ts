@@ -1,3 +1,4 @@
+import { DOUBT_LASTS_MS, LONG_SESSION_MS } from '../domain/model/doubts';
 import {
   DEFAULT_SETTINGS,
   UNFINISHED_STATUSES,
@@ -18,7 +19,9 @@ export const LIVE_SESSION = `taskId NOT IN ${DELETED_TASK_IDS}`;
 export const LIVE_SWITCH = `fromTaskId NOT IN ${DELETED_TASK_IDS} AND toTaskId NOT IN ${DELETED_TASK_IDS}`;
 
 const UNFINISHED_TASK = `status IN ('${UNFINISHED_STATUSES.join("', '")}')`;
-const NEWEST_SWITCH = 'rowid = (SELECT max(rowid) FROM switches)';
+const LATEST_SWITCH =
+  'rowid = (SELECT rowid FROM switches ORDER BY at DESC, rowid DESC LIMIT 1)';
+const OPEN_OR_DOUBTFUL = `endedAt IS NULL OR (endedAt > ? AND (endedAt - startedAt >= ${LONG_SESSION_MS} OR sleeps IS NOT NULL))`;
 
 async function readSettings(sql: Sql): Promise<Settings> {
   const [row] = await tables.settings.select(sql);
@@ -27,26 +30,30 @@ async function readSettings(sql: Sql): Promise<Settings> {
   return settings;
 }
 
-export async function readWorkspace(sql: Sql): Promise<Workspace> {
-  return applyChange(EMPTY_WORKSPACE, {
-    tasks: await tables.tasks.select(sql, UNFINISHED_TASK),
-    sessions: await tables.sessions.select(sql, 'endedAt IS NULL'),
-    switches: await tables.switches.select(sql, NEWEST_SWITCH),
-    settings: await readSettings(sql),
-  });
+export async function readWorkspace(
+  sql: Sql,
+  now: Instant,
+): Promise<Workspace> {
+  const since = [now - DOUBT_LASTS_MS];
+  const [tasks, sessions, switches, settings] = await Promise.all([
+    tables.tasks.select(
+      sql,
+      `${UNFINISHED_TASK} OR id IN (SELECT taskId FROM sessions WHERE ${OPEN_OR_DOUBTFUL})`,
+      since,
+    ),
+    tables.sessions.select(sql, OPEN_OR_DOUBTFUL, since),
+    tables.switches.select(sql, LATEST_SWITCH),
+    readSettings(sql),
+  ]);
+  return applyChange(EMPTY_WORKSPACE, { tasks, sessions, switches, settings });
 }
 
 /** Every record, but for deleted tasks and those that refer to them. */
 export async function readRecords(sql: Sql): Promise<Records> {
-  const switches = await tables.switches.select(sql, LIVE_SWITCH);
-  const [newest] = await tables.switches.select(sql, NEWEST_SWITCH);
-  // With the newest switch left out, the one before it must not get its nudge back.
-  const last = switches.at(-1);
-  if (last && last.id !== newest?.id) last.nudgeDismissed = true;
   return {
     tasks: await tables.tasks.select(sql, "+status != 'deleted'"),
     sessions: await tables.sessions.select(sql, LIVE_SESSION),
-    switches,
+    switches: await tables.switches.select(sql, LIVE_SWITCH),
     settings: await readSettings(sql),
   };
 }

@@ -30,18 +30,24 @@ export function withStorageErrors(sql: Sql): Sql {
   };
 }
 
+/** It begins at the first statement, so work that needs none costs nothing. */
 export async function inTransaction<Result>(
   sql: Sql,
-  work: () => Promise<Result>,
+  work: (transaction: Sql) => Promise<Result>,
 ): Promise<Result> {
+  let begun: Promise<void> | undefined;
+  const begin = () => (begun ??= sql.exec('BEGIN IMMEDIATE'));
   try {
-    await sql.exec('BEGIN IMMEDIATE');
-    const result = await work();
-    await sql.exec('COMMIT');
+    const result = await work({
+      exec: (statements) => begin().then(() => sql.exec(statements)),
+      query: <Row>(statement: string, params?: SqlValue[]) =>
+        begin().then(() => sql.query<Row>(statement, params)),
+    });
+    if (begun) await sql.exec('COMMIT');
     return result;
   } catch (error) {
     // SQLite rolls back by itself after some errors, and then refuses ours.
-    await Promise.allSettled([sql.exec('ROLLBACK')]);
+    if (begun) await Promise.allSettled([sql.exec('ROLLBACK')]);
     throw error;
   }
 }

@@ -4,10 +4,12 @@ import {
   periodBounds,
   summarise,
   type Counts,
+  type DayEntry,
   type Period,
   type Span,
   type Stats,
 } from '../domain/stats/stats';
+import { dayStart } from '../domain/time/calendar';
 import { LIVE_SESSION, LIVE_SWITCH } from './reads';
 import type { Sql } from './sql';
 
@@ -26,7 +28,9 @@ export async function readStats(
   const [counts] = await sql.query<Counts>(
     `SELECT count(*) AS completed, total(accumulatedMs) AS completedMs, (${banked}) AS bankedMs,
        (SELECT count(*) FROM tasks WHERE ${within('firstStartedAt')} AND status != 'deleted') AS started,
-       (SELECT count(*) FROM switches WHERE ${within('at')} AND ${LIVE_SWITCH}) AS interruptions
+       (SELECT count(*) FROM switches WHERE ${within('at')} AND ${LIVE_SWITCH}) AS interruptions,
+       EXISTS (SELECT 1 FROM tasks WHERE firstStartedAt < ?1 AND status != 'deleted')
+         OR EXISTS (SELECT 1 FROM tasks WHERE status = 'done' AND completedAt < ?1) AS hasEarlier
      FROM tasks WHERE status = 'done' AND ${within('completedAt')}`,
     periodBounds(period, now),
   );
@@ -37,4 +41,29 @@ export async function readStats(
   );
   // An aggregate always gives one row.
   return summarise(period, counts as Counts, spans, now);
+}
+
+/** Each task that was timed or finished on that day, in the order that they began. */
+export async function readDay(
+  sql: Sql,
+  day: Instant,
+  now: Instant,
+): Promise<DayEntry[]> {
+  // Sessions never overlap, so only the first to end after the day can reach back into it.
+  const [row] = await sql.query<{ json: string }>(
+    `WITH spans AS (
+       SELECT taskId, max(startedAt, ?1) AS begins, min(coalesce(endedAt, ?3), ?2) AS ends FROM sessions
+       WHERE startedAt < ?2 AND (endedAt IS NULL OR (endedAt > ?1
+         AND endedAt <= coalesce((SELECT min(endedAt) FROM sessions WHERE endedAt > ?2), ?2)))
+       UNION ALL SELECT id, NULL, NULL FROM tasks WHERE status = 'done' AND completedAt >= ?1 AND completedAt < ?2)
+     SELECT json_group_array(json_object('id', id, 'title', title, 'status', status, 'completedAt', completedAt,
+       'ms', ms, 'parts', parts, 'from', begins, 'to', ends)) AS json
+     FROM (SELECT taskId, total(ends - begins) AS ms, count(begins) AS parts, min(begins) AS begins, max(ends) AS ends FROM spans GROUP BY taskId)
+     JOIN tasks ON id = taskId WHERE status != 'deleted'`,
+    [day, dayStart(day, 1), now],
+  );
+  const began = ({ from, completedAt }: DayEntry) => from ?? completedAt ?? 0;
+  return (JSON.parse(row?.json ?? '[]') as DayEntry[]).sort(
+    (a, b) => began(a) - began(b),
+  );
 }

@@ -1,14 +1,26 @@
-import type { Session, Settings, Switch, Task } from '../domain/model/records';
-import type { Sql } from './sql';
+import type {
+  ClockMemory,
+  Session,
+  Settings,
+  Switch,
+  Task,
+} from '../domain/model/records';
+import type { Sql, SqlValue } from './sql';
 
 const ROWS_PER_STATEMENT = 2000;
 
 export interface Table<Row> {
   /** In the order that the rows were first written. */
-  select(sql: Sql, where?: string): Promise<Row[]>;
+  select(sql: Sql, where?: string, params?: SqlValue[]): Promise<Row[]>;
   /** Inserts or updates by id, in order. */
   save(sql: Sql, rows?: Row[]): Promise<void>;
 }
+
+const AS_JSON = {
+  value: (column: string) => column,
+  flag: (column: string) => `json(iif(${column}, 'true', 'false'))`,
+  list: (column: string) => `json(${column})`,
+};
 
 /**
  * Rows cross to SQLite as one JSON value, because each platform's bridge costs
@@ -16,13 +28,11 @@ export interface Table<Row> {
  */
 function table<Row>(
   name: string,
-  kinds: Record<keyof Row, 'value' | 'flag'>,
+  kinds: Record<keyof Row, keyof typeof AS_JSON>,
 ): Table<Row> {
   const columns = Object.keys(kinds) as (keyof Row & string)[];
-  const fields = columns.map((column) =>
-    kinds[column] === 'flag'
-      ? `'${column}', json(iif(${column}, 'true', 'false'))`
-      : `'${column}', ${column}`,
+  const fields = columns.map(
+    (column) => `'${column}', ${AS_JSON[kinds[column]](column)}`,
   );
   const updates = columns
     .filter((column) => column !== 'id')
@@ -32,10 +42,11 @@ function table<Row>(
     ON CONFLICT (id) DO UPDATE SET ${updates}`;
 
   return {
-    async select(sql, where = 'true') {
+    async select(sql, where = 'true', params = []) {
       const [result] = await sql.query<{ json: string }>(
         `SELECT json_group_array(json_object(${fields})) AS json
-         FROM (SELECT * FROM ${name} WHERE ${where} ORDER BY rowid)`,
+         FROM (SELECT * FROM ${name} WHERE ${where} ORDER BY +rowid)`,
+        params,
       );
       return JSON.parse(result?.json ?? '[]') as Row[];
     },
@@ -64,7 +75,10 @@ export const tasks = table<Task>('tasks', {
   source: 'value',
   note: 'value',
   keptAt: 'value',
-  dueSeen: 'flag',
+  dueAnsweredAt: 'value',
+  dueCountedFrom: 'value',
+  dueSnoozedFrom: 'value',
+  dueNotified: 'flag',
 });
 
 export const sessions = table<Session>('sessions', {
@@ -73,7 +87,8 @@ export const sessions = table<Session>('sessions', {
   startedAt: 'value',
   endedAt: 'value',
   endReason: 'value',
-  kept: 'flag',
+  keptAt: 'value',
+  sleeps: 'list',
 });
 
 export const switches = table<Switch>('switches', {
@@ -84,6 +99,7 @@ export const switches = table<Switch>('switches', {
   returnNotificationId: 'value',
   returnedAt: 'value',
   nudgeDismissed: 'flag',
+  nudgeNotified: 'flag',
 });
 
 export const settings = table<Settings & { id: 1 }>('settings', {
@@ -92,4 +108,10 @@ export const settings = table<Settings & { id: 1 }>('settings', {
   returnDelaySec: 'value',
   dueRemindersOn: 'flag',
   liveActivityOn: 'flag',
+});
+
+export const clock = table<ClockMemory & { id: 1 }>('clock', {
+  id: 'value',
+  seenAt: 'value',
+  jumps: 'list',
 });

@@ -1,17 +1,32 @@
 import type { Change } from '../domain/model/change';
+import type { Instant } from '../domain/model/records';
 import { applyChange, type Workspace } from '../domain/model/workspace';
 import { readWorkspace } from './reads';
-import { inTransaction, type Sql } from './sql';
+import type { Sql } from './sql';
 import * as tables from './tables';
 
 async function write(
   sql: Sql,
-  { tasks, sessions, switches, settings, returned }: Change,
+  {
+    tasks,
+    sessions,
+    switches,
+    settings,
+    returned,
+    removedSessionIds = [],
+    clock,
+  }: Change,
 ): Promise<void> {
   await tables.tasks.save(sql, tasks);
+  if (removedSessionIds.length > 0)
+    await sql.query(
+      'DELETE FROM sessions WHERE id IN (SELECT value FROM json_each(?))',
+      [JSON.stringify(removedSessionIds)],
+    );
   await tables.sessions.save(sql, sessions);
   await tables.switches.save(sql, switches);
   await tables.settings.save(sql, settings && [{ id: 1, ...settings }]);
+  await tables.clock.save(sql, clock && [{ id: 1, ...clock }]);
   if (returned) {
     await sql.query(
       'UPDATE switches SET returnedAt = ? WHERE fromTaskId = ? AND returnedAt IS NULL',
@@ -24,24 +39,28 @@ async function replaceEverything(sql: Sql, records: Change): Promise<void> {
   // Random ids touch index pages all over the file, so for this job they are kept in memory.
   await sql.exec('PRAGMA cache_size = -131072');
   await sql.exec(
-    'DELETE FROM switches; DELETE FROM sessions; DELETE FROM tasks; DELETE FROM settings',
+    'DELETE FROM switches; DELETE FROM sessions; DELETE FROM tasks; DELETE FROM settings; DELETE FROM clock',
   );
   await write(sql, records);
   await sql.exec('PRAGMA cache_size = -2000');
 }
 
 /** Gives the workspace as it now is. It is known before the commit, so the screen and the file cannot part ways. */
-export function saveChange(
-  sql: Sql,
+export async function saveChange(
+  transaction: Sql,
   before: Workspace,
   change: Change,
+  now: Instant,
 ): Promise<Workspace> {
-  return inTransaction(sql, async () => {
-    if (change.replacesEverything) {
-      await replaceEverything(sql, change);
-      return readWorkspace(sql);
-    }
-    await write(sql, change);
-    return applyChange(before, change);
-  });
+  if (change.replacesEverything) {
+    await replaceEverything(transaction, change);
+    return readWorkspace(transaction, now);
+  }
+  await write(transaction, change);
+  const { clock, ...records } = change;
+  // The same workspace back means that nothing is drawn or scheduled again.
+  const isOnlyClock = Object.values(records).every(
+    (list) => Array.isArray(list) && list.length === 0,
+  );
+  return isOnlyClock ? before : applyChange(before, change);
 }

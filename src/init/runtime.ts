@@ -9,6 +9,8 @@ import type { Services } from '../services/types';
 import { createBacklogActions } from '../store/actions/backlog';
 import { createClosingActions } from '../store/actions/closing';
 import { createDataActions } from '../store/actions/data';
+import { createFixActions } from '../store/actions/fixes';
+import { createHistoryActions } from '../store/actions/history';
 import { createIncomingActions } from '../store/actions/incoming';
 import { createTimerActions } from '../store/actions/timer';
 import type { ActionTools } from '../store/actions/tools';
@@ -42,7 +44,7 @@ export function startRuntime(services: Services): Runtime {
 
   async function open(): Promise<Sql> {
     const sql = await connect();
-    const workspace = await readWorkspace(sql);
+    const workspace = await readWorkspace(sql, Date.now());
     // The other tab may have typed since this one read the drafts.
     if (store.getState().phase.name === 'elsewhere')
       await drafts.persist.rehydrate();
@@ -80,12 +82,14 @@ export function startRuntime(services: Services): Runtime {
     ...createClosingActions(tools),
     ...createBacklogActions(tools),
     ...createDataActions(tools),
+    ...createFixActions(tools),
+    ...createHistoryActions(tools),
     askPermission: sync.askPermission,
   };
   const incoming = createIncomingActions(tools, actions);
 
   async function catchUp(): Promise<void> {
-    // Any turn in the queue first follows a clock that was set back.
+    // Any turn in the queue first follows a clock that has jumped.
     await writer.commitQuietly(() => null);
     await sync.run('catchUp');
   }

@@ -7,8 +7,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { useRuntime } from '../hooks/useRuntime';
+import { FixTimeSheet } from '../screens/fixTime/FixTimeSheet';
 import { SwitchSheet } from '../screens/switch/SwitchSheet';
 import { TaskEditSheet } from '../screens/taskEdit/TaskEditSheet';
+import { TaskTimeSheet } from '../screens/taskTime/TaskTimeSheet';
 import { color } from '../theme/color';
 import { motion } from '../theme/metrics';
 import { linking, type RootRoutes } from './routes';
@@ -59,6 +61,8 @@ export function RootNavigator(): ReactNode {
         >
           <Stack.Screen name="Switch" component={SwitchSheet} />
           <Stack.Screen name="TaskEdit" component={TaskEditSheet} />
+          <Stack.Screen name="FixTime" component={FixTimeSheet} />
+          <Stack.Screen name="TaskTime" component={TaskTimeSheet} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

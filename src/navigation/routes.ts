@@ -15,6 +15,8 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   Switch: undefined;
   TaskEdit: { taskId: string };
+  FixTime: { sessionId?: string; taskId?: string };
+  TaskTime: { taskId: string; day: number };
 };
 
 declare global {
@@ -41,6 +43,8 @@ export const linking: LinkingOptions<RootRoutes> = {
       },
       Switch: paths.Switch,
       TaskEdit: paths.TaskEdit,
+      FixTime: paths.FixTime,
+      TaskTime: paths.TaskTime,
     },
   },
 };

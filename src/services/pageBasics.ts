@@ -1,4 +1,5 @@
 import { createClock } from './clock/clock';
+import type { Habits } from './clock/jumps';
 import { createLog } from './log';
 import type { Basics, Services } from './types';
 
@@ -10,10 +11,11 @@ const draftStorage: Services['draftStorage'] = {
 };
 
 /** What the browser and the desktop app's web view have in common. */
-export function createPageBasics(): Basics &
-  Pick<Services, 'draftStorage' | 'lightTap' | 'newId' | 'onLink'> {
+export function createPageBasics(
+  habits: Habits,
+): Basics & Pick<Services, 'draftStorage' | 'lightTap' | 'newId' | 'onLink'> {
   return {
-    clock: createClock(),
+    clock: createClock(habits),
     log: createLog(draftStorage),
     draftStorage,
     lightTap: async () => {},

@@ -1,6 +1,7 @@
 import { invoke } from '@tauri-apps/api/core';
 import { disable, enable, isEnabled } from '@tauri-apps/plugin-autostart';
 
+import { DESKTOP_HABITS } from './clock/pageHabits';
 import { on } from './desktopShell';
 import { desktopFiles } from './files/desktop';
 import { createPageBasics } from './pageBasics';
@@ -8,7 +9,7 @@ import { createDesktopReminders } from './reminders/desktop';
 import type { Services } from './types';
 
 export function createServices(): Services {
-  const basics = createPageBasics();
+  const basics = createPageBasics(DESKTOP_HABITS);
   on('heartbeat', basics.clock.beat);
   return {
     ...basics,

@@ -5,6 +5,7 @@ import { AppState, Platform } from 'react-native';
 
 import { excludeFromBackup } from '../../modules/backup-exclusion';
 import { createClock } from './clock/clock';
+import { PHONE_HABITS } from './clock/jumps';
 import { refreshTimeZone } from './clock/timeZone';
 import { openExpoSqlite } from './expoSqlite';
 import { phoneDraftStorage, phoneFiles } from './files/phone';
@@ -20,7 +21,7 @@ export function createServices(): Services {
   AppState.addEventListener('change', refreshTimeZone);
   const log = createLog(phoneDraftStorage);
   return {
-    clock: createClock(),
+    clock: createClock(PHONE_HABITS),
     log,
     async openDatabase() {
       await excludeFromBackup(defaultDatabaseDirectory);

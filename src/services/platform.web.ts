@@ -1,4 +1,5 @@
 import { openBrowserDatabase } from './browserDatabase';
+import { browserHabits } from './clock/pageHabits';
 import { browserFiles } from './files/browser';
 import { createTabTitle } from './liveActivity/tabTitle';
 import { createPageBasics } from './pageBasics';
@@ -6,7 +7,7 @@ import { createBrowserReminders } from './reminders/browser';
 import type { Services } from './types';
 
 export function createServices(): Services {
-  const basics = createPageBasics();
+  const basics = createPageBasics(browserHabits());
   return {
     ...basics,
     openDatabase: openBrowserDatabase,

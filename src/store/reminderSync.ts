@@ -1,3 +1,4 @@
+import type { Instant } from '../domain/model/records';
 import {
   planReminders,
   reminderKind,
@@ -19,7 +20,7 @@ export function createReminderSync(
   { reminders, log }: Services,
 ): (isAllowed: boolean, isSystemUnknown: boolean) => Promise<ReminderReport> {
   /** The content that each reminder was scheduled with. */
-  const armed = new Map<string, string>();
+  const armed = new Map<string, { fireAt: Instant; content: string }>();
 
   function schedule({
     kind,
@@ -38,8 +39,12 @@ export function createReminderSync(
     const heldIds = new Set((await reminders.heldIds()).filter(reminderKind));
     const { workspace } = store.getState();
     const { ahead, passed } = planReminders(workspace, Date.now());
+    // A fix can move a reminder into the past while the system still has it to come.
+    const delivered = passed.filter(
+      ({ id }) => (armed.get(id)?.fireAt ?? 0) <= Date.now(),
+    );
     const wanted = new Set(
-      isAllowed ? [...ahead, ...passed].map(({ id }) => id) : [],
+      isAllowed ? [...ahead, ...delivered].map(({ id }) => id) : [],
     );
     let hadError = false;
     function noteError(error: unknown): void {
@@ -57,11 +62,11 @@ export function createReminderSync(
     for (const reminder of isAllowed ? ahead : []) {
       const { id, fireAt, task } = reminder;
       const content = JSON.stringify([fireAt, task.title, task.note]);
-      const isArmed = heldIds.has(id) && armed.get(id) === content;
+      const isArmed = heldIds.has(id) && armed.get(id)?.content === content;
       if (isArmed || fireAt <= Date.now()) continue;
       if (await schedule(reminder).catch(noteError)) {
         heldIds.add(id);
-        armed.set(id, content);
+        armed.set(id, { fireAt, content });
       } else {
         hadError = true;
       }

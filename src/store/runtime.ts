@@ -2,6 +2,8 @@ import type { Services } from '../services/types';
 import type { BacklogActions } from './actions/backlog';
 import type { ClosingActions } from './actions/closing';
 import type { DataActions } from './actions/data';
+import type { FixActions } from './actions/fixes';
+import type { HistoryActions } from './actions/history';
 import type { TimerActions } from './actions/timer';
 import type { DraftStore } from './drafts';
 import type { AppStore } from './state';
@@ -11,6 +13,8 @@ export type Actions = TimerActions &
   ClosingActions &
   BacklogActions &
   DataActions &
+  FixActions &
+  HistoryActions &
   Pick<SystemSync, 'askPermission'>;
 
 /** The whole app but its screens. */

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Task } from '../domain/model/records';
+import type { Rule } from '../domain/model/rule';
 import { EMPTY_WORKSPACE, type Workspace } from '../domain/model/workspace';
 import type { TitleHistory } from '../domain/titles/titleHistory';
 import type { Permission } from '../services/reminders/types';
@@ -9,10 +10,14 @@ export type Phase =
   | { name: 'opening' | 'ready' | 'newer' | 'unreadable' }
   | { name: 'elsewhere'; moveHere: () => void };
 
-/** A task just finished or deleted, and the status to give it back. */
 export interface Undoable {
-  task: Task;
-  status: Task['status'];
+  /** What was done, for the toast. */
+  text: string;
+  undo: Rule;
+  /** The task that undoing brings back. */
+  task?: Task;
+  /** It puts whole records back, so it holds only until something else is written. */
+  isFix?: true;
 }
 
 export interface StoreState {
@@ -67,4 +72,21 @@ export function createAppStore(): AppStore {
     isUndoHeld: false,
     destination: null,
   }));
+}
+
+export function withoutFixUndo({
+  undoables,
+}: StoreState): Pick<StoreState, 'undoables'> {
+  return {
+    undoables: undoables.some(({ isFix }) => isFix)
+      ? undoables.filter(({ isFix }) => !isFix)
+      : undoables,
+  };
+}
+
+export function offerUndo(
+  state: StoreState,
+  undoable: Undoable,
+): Pick<StoreState, 'undoables'> {
+  return { undoables: [...withoutFixUndo(state).undoables, undoable] };
 }

@@ -1,14 +1,30 @@
+import { readPast } from '../db/past';
 import type { Queue } from '../db/queue';
-import type { Sql } from '../db/sql';
+import { inTransaction, type Sql } from '../db/sql';
 import { saveChange } from '../db/writes';
+import {
+  followClock,
+  followClosedClock,
+  noteSleep,
+  noteTime,
+} from '../domain/clock/healing';
 import type { Change } from '../domain/model/change';
+import type { Instant } from '../domain/model/records';
 import type { Rule } from '../domain/model/rule';
 import type { Workspace } from '../domain/model/workspace';
-import { followClock } from '../domain/timer/clockChange';
+import { MINUTE } from '../domain/time/durations';
+import type { ClockEvent } from '../services/clock/jumps';
 import type { Services } from '../services/types';
 import { explainFailure } from './failures';
-import { problem, type AppStore, type StoreState } from './state';
+import {
+  problem,
+  withoutFixUndo,
+  type AppStore,
+  type StoreState,
+} from './state';
 import type { SyncCause } from './systemSync';
+
+const NOTE_TIME_EVERY_MS = MINUTE;
 
 /** Screen state that must change in the same paint as the data. */
 type Alongside = (change: Change, before: Workspace) => Partial<StoreState>;
@@ -18,7 +34,7 @@ export interface Writer {
   commit(rule: Rule, alongside?: Alongside): Promise<boolean>;
   /** For the app's own bookkeeping, which is tried again later if it fails. */
   commitQuietly(rule: Rule): Promise<void>;
-  /** Cheap unless the clock has been set back, so each tick can call it. */
+  /** Cheap unless the clock has jumped or a minute has passed, so each beat can call it. */
   watchClock(): void;
 }
 
@@ -36,19 +52,53 @@ export function createWriter({
   services: { newId, clock, log },
   onCommitted,
 }: Dependencies): Writer {
+  const { jumps } = clock;
+  const launchedAt = jumps.now();
+  let hasFollowedLaunch = false;
+  let notedAt = launchedAt;
+
+  /** True if the workspace changed. */
   async function apply(
     sql: Sql,
     rule: Rule,
+    now: Instant,
     alongside?: Alongside,
   ): Promise<boolean> {
     const before = store.getState().workspace;
-    const change = rule(before, { now: Date.now(), newId });
-    if (!change) return false;
-    store.setState({
-      workspace: await saveChange(sql, before, change),
-      ...alongside?.(change, before),
+    const saved = await inTransaction(sql, async (transaction) => {
+      const change = await rule(before, {
+        now,
+        newId,
+        past: readPast(transaction),
+      });
+      return (
+        change && {
+          change,
+          workspace: await saveChange(transaction, before, change, now),
+        }
+      );
     });
-    return true;
+    if (!saved) return false;
+    const { change, workspace } = saved;
+    if (workspace !== before || alongside)
+      store.setState({ workspace, ...alongside?.(change, before) });
+    return workspace !== before;
+  }
+
+  const endFixUndo = () => withoutFixUndo(store.getState());
+
+  /** Before any rule runs, the records are brought to the clock that it will read. */
+  async function followClockEvents(sql: Sql): Promise<void> {
+    if (!hasFollowedLaunch && (await apply(sql, followClosedClock, launchedAt)))
+      onCommitted('catchUp');
+    hasFollowedLaunch = true;
+    for (let event; (event = jumps.pending()[0]); jumps.settle(event)) {
+      const rule =
+        'jump' in event ? followClock(event.jump) : noteSleep(event.sleep);
+      if (await apply(sql, rule, jumps.now())) store.setState(endFixUndo());
+      // Even with nothing to move, a due time may now be ahead again.
+      onCommitted('catchUp');
+    }
   }
 
   function enqueue(
@@ -57,23 +107,21 @@ export function createWriter({
     alongside?: Alongside,
   ): Promise<void> {
     return queue(async (sql) => {
-      const setBackMs = clock.jumps.setBackMs();
-      const hasMoved = await apply(sql, followClock(setBackMs));
-      clock.jumps.settle(setBackMs);
-      // Even with nothing to move, a due time may now be ahead again.
-      if (hasMoved || setBackMs > 0) onCommitted('catchUp');
-      if (await apply(sql, rule, alongside)) onCommitted(cause);
+      await followClockEvents(sql);
+      if (await apply(sql, rule, jumps.now(), alongside)) onCommitted(cause);
     });
   }
 
   const commitQuietly = (rule: Rule) =>
     enqueue(rule, 'upkeep').catch(log.caught('keeping up'));
+  let lastEvent: ClockEvent | undefined;
 
   return {
     async commit(rule, alongside) {
       try {
         await enqueue(rule, 'action', (change, before) => ({
           message: null,
+          ...endFixUndo(),
           ...alongside?.(change, before),
         }));
         return true;
@@ -84,7 +132,14 @@ export function createWriter({
     },
     commitQuietly,
     watchClock() {
-      if (clock.jumps.setBackMs() > 0) void commitQuietly(() => null);
+      const event = jumps.pending().at(-1);
+      const isNew = event !== undefined && event !== lastEvent;
+      const isTimeToNote =
+        store.getState().workspace.session !== null &&
+        jumps.now() - notedAt >= NOTE_TIME_EVERY_MS;
+      if (!isNew && !isTimeToNote) return;
+      [lastEvent, notedAt] = [event, jumps.now()];
+      void commitQuietly(noteTime);
     },
   };
 }

@@ -19,6 +19,8 @@ export interface TouchableProps extends Omit<
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
+  /** It stays under the finger, and is meant to be pressed again and again. */
+  repeats?: boolean;
 }
 
 /** A page presses only true buttons on Space, but tabs and switches should answer it too. */
@@ -40,6 +42,7 @@ export function Touchable({
   onPress,
   style,
   disabled,
+  repeats,
   ...props
 }: TouchableProps): ReactNode {
   return (
@@ -48,7 +51,7 @@ export function Touchable({
       {...props}
       {...(props.role && props.role !== 'button' && pressOnSpace(onPress))}
       disabled={disabled}
-      onPress={(event) => isRepeatTap(event) || onPress()}
+      onPress={(event) => (!repeats && isRepeatTap(event)) || onPress()}
       style={({ pressed, hovered }) => [
         style,
         hovered && styles.hovered,

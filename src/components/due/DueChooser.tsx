@@ -8,7 +8,6 @@ import {
   resolveDue,
   type DueChoice,
 } from '../../domain/due/dueTimes';
-import type { Instant } from '../../domain/model/records';
 import { HOUR } from '../../domain/time/durations';
 import { useMinute } from '../../hooks/useClock';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -21,7 +20,7 @@ import { Icon } from '../../ui/Icon';
 import { Problem } from '../../ui/Problem';
 import { Text } from '../../ui/Text';
 import { useIsCramped } from '../../ui/windowSize';
-import { DuePicker, PICKS_ON_OPEN } from './DuePicker';
+import { IS_PICKER_INLINE, TimePicker } from '../timePicker/TimePicker';
 
 const PICK_LABEL = 'Pick a time';
 /** The narrowest window with room for that label beside a chosen time. */
@@ -39,20 +38,18 @@ export function DueChooser({ due, isStored, onChange }: Props): ReactNode {
   const { limitation } = useRuntime().services.reminders;
   const now = useMinute();
   const isCramped = useIsCramped(WIDTH_WITH_LABEL);
-  const [pickerStart, setPickerStart] = useState<Instant | null>(null);
+  const [isPicking, setPicking] = useState(false);
+  const nextHour = new Date(now + HOUR).setMinutes(0);
   const dueAt = due && resolveDue(due, now);
   const hasPassed = due !== null && !isAhead(due, now);
 
   function togglePicker(): void {
-    if (pickerStart !== null) return setPickerStart(null);
-    const start =
-      dueAt === null || hasPassed ? new Date(now + HOUR).setMinutes(0) : dueAt;
-    if (PICKS_ON_OPEN && start !== dueAt) onChange({ at: start });
-    setPickerStart(start);
+    if (!isPicking && !due && IS_PICKER_INLINE) onChange({ at: nextHour });
+    setPicking(!isPicking);
   }
 
   function choose(next: DueChoice | null): void {
-    setPickerStart(null);
+    setPicking(false);
     onChange(next);
   }
 
@@ -115,11 +112,12 @@ export function DueChooser({ due, isStored, onChange }: Props): ReactNode {
           {pickButton}
         </View>
       )}
-      {pickerStart !== null && (
-        <DuePicker
-          initial={pickerStart}
+      {isPicking && (
+        <TimePicker
+          label="Due date and time"
+          value={dueAt ?? nextHour}
           onPick={(at) => onChange({ at })}
-          onClose={() => setPickerStart(null)}
+          onClose={() => setPicking(false)}
         />
       )}
       {hasPassed && !isStored && <Problem>{PAST_TIME_MESSAGE}</Problem>}

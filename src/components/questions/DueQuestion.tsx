@@ -10,7 +10,7 @@ export function DueQuestion({
   question: { task },
   stepper,
 }: QuestionProps<'due'>): ReactNode {
-  const { dismissDue, edit, pickUp } = useActions();
+  const { dismissDue, snoozeDue, pickUp } = useActions();
   return (
     <QuestionCard
       asks={REMINDER_WORDS.due.title}
@@ -22,7 +22,7 @@ export function DueQuestion({
             aria-label="Dismiss"
             icon="close"
             kind="ghost"
-            onPress={() => dismissDue([task.id])}
+            onPress={() => dismissDue(task.id)}
           />
         </>
       }
@@ -30,7 +30,7 @@ export function DueQuestion({
       <Button
         label={SNOOZE.label}
         kind="ghost"
-        onPress={() => edit(task.id, { due: SNOOZE.due })}
+        onPress={() => snoozeDue(task.id)}
       />
       <Button
         label={REMINDER_WORDS.due.accept}

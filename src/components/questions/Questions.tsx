@@ -10,9 +10,9 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useIsKeyboardUp } from '../../ui/useIsKeyboardUp';
 import { useIsShort } from '../../ui/windowSize';
+import { DoubtQuestion } from './DoubtQuestion';
 import { DueQuestion } from './DueQuestion';
 import { LongParkedQuestion } from './LongParkedQuestion';
-import { LongSessionQuestion } from './LongSessionQuestion';
 import { NudgeQuestion } from './NudgeQuestion';
 import type { QuestionProps } from './QuestionCard';
 
@@ -20,7 +20,7 @@ const CARDS = {
   due: DueQuestion,
   nudge: NudgeQuestion,
   longParked: LongParkedQuestion,
-  longSession: LongSessionQuestion,
+  doubt: DoubtQuestion,
 };
 
 /** The one place that asks. `except` is a task whose nudge the screen already offers. */
@@ -49,6 +49,7 @@ export function Questions({ except }: { except?: Task }): ReactNode {
         questions.length > 1 && (
           <Touchable
             aria-label={`${place}, next question`}
+            repeats
             style={styles.stepper}
             onPress={() => setStep({ after: latest.key, index: index + 1 })}
           >

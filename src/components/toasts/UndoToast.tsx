@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 
 import { useActions, useStoreState } from '../../hooks/useRuntime';
@@ -24,12 +25,11 @@ function UndoButton(): ReactNode {
 }
 
 export function UndoToast(): ReactNode {
-  const task = useStoreState((state) => state.undoables.at(-1)?.task);
-  if (!task) return null;
+  const text = useStoreState((state) => state.undoables.at(-1)?.text);
+  // Only on the topmost screen or sheet.
+  if (!useIsFocused() || !text) return null;
   return (
-    <Toast
-      text={`${task.status === 'done' ? 'Finished' : 'Deleted'} “${task.title}”`}
-    >
+    <Toast text={text}>
       <UndoButton />
     </Toast>
   );

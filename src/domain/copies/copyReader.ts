@@ -2,6 +2,8 @@ import type { Instant, Records } from '../model/records';
 import { Refusal } from '../model/refusal';
 import { findBrokenRule } from './copyRules';
 import { copySchema } from './copySchema';
+import { upgradeFormat1 } from './format1';
+import { mendSessions, type MendedCopy } from './mending';
 import { COPY_FORMAT, withTimerStopped } from './savedCopy';
 
 const RECORD_NAMES: Record<PropertyKey, string> = {
@@ -30,8 +32,9 @@ function parse(text: string): unknown {
   }
 }
 
-function checkFormat(file: unknown): void {
+function bringUpToDate(file: unknown): void {
   const format = (file as { format?: unknown } | null)?.format;
+  if (format === 1) return upgradeFormat1(file as Record<string, unknown>);
   if (format === COPY_FORMAT) return;
   throw new Refusal(
     typeof format === 'number' && format > COPY_FORMAT
@@ -56,9 +59,9 @@ function latestInstant({ tasks, sessions }: Records): Instant {
 }
 
 /** Checks the whole file, and throws a `Refusal` that names the first fault. */
-export function readCopy(bytes: ArrayBuffer): Records {
+export function readCopy(bytes: ArrayBuffer, now: Instant): MendedCopy {
   const file = parse(decode(bytes));
-  checkFormat(file);
+  bringUpToDate(file);
 
   const { data: records, error } = copySchema.safeParse(file);
   const issue = error?.issues[0];
@@ -67,5 +70,5 @@ export function readCopy(bytes: ArrayBuffer): Records {
     : `${describePath(issue?.path ?? [])} ${issue?.message}`;
   if (!records || fault) throw new Refusal(`That copy is damaged: ${fault}.`);
 
-  return withTimerStopped(records, latestInstant(records));
+  return mendSessions(withTimerStopped(records, latestInstant(records)), now);
 }

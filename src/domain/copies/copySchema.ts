@@ -86,7 +86,10 @@ export const copySchema: z.ZodMiniType<Records> = z.object({
       userText(checkNote, `should be at most ${NOTE_LIMIT} characters`),
     ),
     keptAt: orNull(instant),
-    dueSeen: flag(false),
+    dueAnsweredAt: orNull(instant),
+    dueCountedFrom: orNull(instant),
+    dueSnoozedFrom: orNull(instant),
+    dueNotified: flag(false),
   }),
   sessions: listOf({
     id,
@@ -94,7 +97,8 @@ export const copySchema: z.ZodMiniType<Records> = z.object({
     startedAt: instant,
     endedAt: orNull(instant),
     endReason: orNull(oneOf(END_REASONS)),
-    kept: flag(false),
+    keptAt: orNull(instant),
+    sleeps: orNull(listOf({ startedAt: instant, endedAt: instant })),
   }),
   switches: listOf({
     id,
@@ -104,6 +108,7 @@ export const copySchema: z.ZodMiniType<Records> = z.object({
     returnNotificationId: dropped,
     returnedAt: orNull(instant),
     nudgeDismissed: flag(true),
+    nudgeNotified: flag(false),
   }),
   settings: z.object(
     {

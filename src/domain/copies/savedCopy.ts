@@ -3,7 +3,7 @@ import { Refusal } from '../model/refusal';
 import { localStamp } from '../time/calendar';
 import { pauseAt } from '../timer/timing';
 
-export const COPY_FORMAT = 1;
+export const COPY_FORMAT = 2;
 const LARGEST_COPY_MB = 100;
 
 /** A copy cannot keep timing, so its running task is paused at `at`. */
@@ -25,13 +25,21 @@ export function withTimerStopped(records: Records, at: Instant): Records {
   };
 }
 
+const INSTANT_NAME = /^at$|At$|From$/;
+
 /** Instants become ISO 8601. Nulls go, and so do notification ids, which mean nothing elsewhere. */
 function toFileRecord(record: object): object {
   const fields: Record<string, unknown> = {};
   for (const [name, value] of Object.entries(record)) {
-    if (value === null || name.endsWith('NotificationId')) continue;
-    fields[name] =
-      name === 'at' || name.endsWith('At')
+    if (
+      value === null ||
+      name.endsWith('NotificationId') ||
+      (value === false && name.endsWith('Notified'))
+    )
+      continue;
+    if (Array.isArray(value)) fields[name] = value.map(toFileRecord);
+    else
+      fields[name] = INSTANT_NAME.test(name)
         ? new Date(value).toISOString()
         : value;
   }

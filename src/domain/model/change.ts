@@ -1,4 +1,4 @@
-import type { Instant, Records } from './records';
+import type { ClockMemory, Instant, Records } from './records';
 
 /**
  * The records that one action writes, in order: a task that stops being
@@ -7,6 +7,8 @@ import type { Instant, Records } from './records';
 export interface Change extends Partial<Records> {
   /** Sets `returnedAt` on the switches that parked this task. */
   returned?: { taskId: string; at: Instant };
+  removedSessionIds?: string[];
+  clock?: ClockMemory;
   /** Every stored record goes first. */
   replacesEverything?: true;
 }

@@ -40,8 +40,19 @@ export interface Task {
   note: string | null;
   /** When "Still want this?" was last answered with Keep. */
   keptAt: Instant | null;
-  /** The reminder for this `dueAt` has been answered. */
-  dueSeen: boolean;
+  /** An answer counts only if it came at or after `dueAt`, which one given under a fast clock did not. */
+  dueAnsweredAt: Instant | null;
+  /** The moment that "in 20 minutes" was counted from, so that it follows a corrected clock. */
+  dueCountedFrom: Instant | null;
+  /** The due time that "In 15 min" put off. */
+  dueSnoozedFrom: Instant | null;
+  /** Its notification went out before the clock was set back, and must not go again. */
+  dueNotified: boolean;
+}
+
+export interface Stretch {
+  startedAt: Instant;
+  endedAt: Instant;
 }
 
 export interface Session {
@@ -50,8 +61,10 @@ export interface Session {
   startedAt: Instant;
   endedAt: Instant | null;
   endReason: EndReason | null;
-  /** "Still on this?" was answered with Keep. */
-  kept: boolean;
+  /** The user has vouched for its time up to here. */
+  keptAt: Instant | null;
+  /** When the computer slept, or its clock jumped, within it. */
+  sleeps: Stretch[] | null;
 }
 
 export interface Switch {
@@ -61,8 +74,10 @@ export interface Switch {
   at: Instant;
   returnNotificationId: string | null;
   returnedAt: Instant | null;
-  /** The nudge was answered with Later, or this switch never had one. */
+  /** The nudge was answered or replaced, or this switch never had one. */
   nudgeDismissed: boolean;
+  /** Its notification went out before the switch was moved, and must not go again. */
+  nudgeNotified: boolean;
 }
 
 export interface Settings {
@@ -88,6 +103,37 @@ export const DEFAULT_SETTINGS: Settings = {
   liveActivityOn: true,
 };
 
+export const NO_DUE_TIME = {
+  dueAt: null,
+  dueNotificationId: null,
+  dueAnsweredAt: null,
+  dueCountedFrom: null,
+  dueSnoozedFrom: null,
+  dueNotified: false,
+} satisfies Partial<Task>;
+
+/** The wall clock moved by `ms` more than the app saw pass. */
+export interface ClockJump {
+  /** What it would have read. */
+  from: Instant;
+  ms: number;
+  /** The app was watching. Otherwise it was closed or in a pocket, and real time is mixed in. */
+  isMeasured: boolean;
+}
+
+/** A jump that a later one the other way may prove to have been a mistake. */
+export interface RememberedJump extends ClockJump {
+  /** For a clock set back: records from here on were moved with it. */
+  movedFrom?: Instant;
+}
+
+export interface ClockMemory {
+  /** The last time that the app noted. */
+  seenAt: Instant | null;
+  /** Oldest first. */
+  jumps: RememberedJump[];
+}
+
 export function isCurrent(task: Task): boolean {
   return task.status === 'active' || task.status === 'paused';
 }
@@ -107,12 +153,10 @@ export function newTask(
     firstStartedAt: null,
     completedAt: null,
     parkedAt: null,
-    dueAt: null,
-    dueNotificationId: null,
+    ...NO_DUE_TIME,
     accumulatedMs: 0,
     note: null,
     keptAt: null,
-    dueSeen: false,
   };
 }
 

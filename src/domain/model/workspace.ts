@@ -1,12 +1,19 @@
 import type { Change } from './change';
+import { doubtFrom } from './doubts';
 import {
   DEFAULT_SETTINGS,
+  idOf,
   isCurrent,
   type Session,
   type Settings,
   type Switch,
   type Task,
 } from './records';
+
+export interface Doubtful {
+  session: Session;
+  task: Task;
+}
 
 /** Everything unfinished. It does not grow with history, so neither does the cost of an action. */
 export interface Workspace {
@@ -18,6 +25,8 @@ export interface Workspace {
   /** By due time, then oldest first. */
   backlog: Task[];
   lastSwitch: Switch | null;
+  /** Closed sessions that still have a question to ask. Only the last week's are loaded. */
+  doubtful: Doubtful[];
   settings: Settings;
 }
 
@@ -27,8 +36,17 @@ export const EMPTY_WORKSPACE: Workspace = {
   parked: [],
   backlog: [],
   lastSwitch: null,
+  doubtful: [],
   settings: DEFAULT_SETTINGS,
 };
+
+export function unfinishedTasks({
+  current,
+  parked,
+  backlog,
+}: Workspace): Task[] {
+  return [...(current ? [current] : []), ...parked, ...backlog];
+}
 
 export function findTask(
   { current, parked, backlog }: Workspace,
@@ -43,8 +61,15 @@ export function findTask(
 /** Also builds the workspace at launch, from the stored rows as one change. */
 export function applyChange(before: Workspace, change: Change): Workspace {
   const { tasks = [], sessions = [], switches = [], returned } = change;
+  const written = new Set([
+    ...tasks.map(idOf),
+    ...sessions.map(idOf),
+    ...(change.removedSessionIds ?? []),
+  ]);
+  const isRewritten = (record: { id: string } | null) =>
+    record !== null && written.has(record.id);
 
-  let lastSwitch = switches.at(-1) ?? before.lastSwitch;
+  let lastSwitch = switches.reduce(later, before.lastSwitch);
   if (returned && lastSwitch?.fromTaskId === returned.taskId) {
     lastSwitch = {
       ...lastSwitch,
@@ -53,24 +78,40 @@ export function applyChange(before: Workspace, change: Change): Workspace {
   }
 
   return {
-    current: tasks.find(isCurrent) ?? unlessRewritten(before.current, tasks),
+    current:
+      tasks.find(isCurrent) ??
+      (isRewritten(before.current) ? null : before.current),
     session:
       sessions.find((session) => session.endedAt === null) ??
-      unlessRewritten(before.session, sessions),
+      (isRewritten(before.session) ? null : before.session),
     parked: updateList(before.parked, tasks, 'parked', newestFirst(lastSwitch)),
     backlog: updateList(before.backlog, tasks, 'backlog', soonestFirst),
     lastSwitch,
+    doubtful: [
+      ...before.doubtful
+        .map(({ session }) => session)
+        .filter((session) => !isRewritten(session)),
+      ...sessions.filter(
+        (session) => session.endedAt !== null && doubtFrom(session) !== null,
+      ),
+    ].flatMap((session) => {
+      const task =
+        tasks.find(({ id }) => id === session.taskId) ??
+        before.doubtful.find((known) => known.task.id === session.taskId)
+          ?.task ??
+        findTask(before, session.taskId);
+      return task ? { session, task } : [];
+    }),
     settings: change.settings ?? before.settings,
   };
 }
 
 type Order = (a: Task, b: Task) => number;
 
-function unlessRewritten<T extends { id: string }>(
-  record: T | null,
-  written: T[],
-): T | null {
-  return written.some(({ id }) => id === record?.id) ? null : record;
+/** By their times, and not by the order of writing, since a fix can rewrite an old one. */
+function later(known: Switch | null, written: Switch): Switch | null {
+  const isLater = !known || written.id === known.id || written.at >= known.at;
+  return isLater ? written : known;
 }
 
 function updateList(

@@ -1,4 +1,5 @@
-import type { Instant, Task } from '../model/records';
+import { DOUBT_LASTS_MS, doubtFrom } from '../model/doubts';
+import type { Instant, Session, Task } from '../model/records';
 import type { Workspace } from '../model/workspace';
 import {
   openDueReminders,
@@ -6,7 +7,6 @@ import {
   type Reminder,
 } from '../reminders/reminders';
 import { longParkedFrom } from '../tasks/editing';
-import { HOUR } from '../time/durations';
 
 interface Asking {
   key: string;
@@ -17,9 +17,13 @@ interface Asking {
   until: Instant;
 }
 
-export type Question = Asking & {
-  kind: 'due' | 'nudge' | 'longParked' | 'longSession';
-};
+export type Question = Asking &
+  (
+    | { kind: 'due' }
+    | { kind: 'nudge' }
+    | { kind: 'longParked' }
+    | { kind: 'doubt'; session: Session }
+  );
 
 function fromReminder(
   kind: 'due' | 'nudge',
@@ -48,14 +52,21 @@ export function possibleQuestions(workspace: Workspace): Question[] {
       from: longParkedFrom(task),
       until: Infinity,
     });
-  if (current && session && !session.kept)
-    questions.push({
-      kind: 'longSession',
-      key: session.id,
-      task: current,
-      from: session.startedAt + 12 * HOUR,
-      until: Infinity,
-    });
+  for (const doubtful of [
+    ...workspace.doubtful,
+    ...(current && session ? [{ task: current, session }] : []),
+  ]) {
+    const { id, endedAt } = doubtful.session;
+    const from = doubtFrom(doubtful.session);
+    if (from !== null && doubtful.task.status !== 'deleted')
+      questions.push({
+        ...doubtful,
+        kind: 'doubt',
+        key: id,
+        from,
+        until: (endedAt ?? Infinity) + DOUBT_LASTS_MS,
+      });
+  }
   return questions;
 }
 

@@ -1,4 +1,10 @@
-import type { Instant, Task } from '../model/records';
+import type { Change } from '../model/change';
+import {
+  DEFAULT_SETTINGS,
+  type Instant,
+  type Switch,
+  type Task,
+} from '../model/records';
 import type { Rule } from '../model/rule';
 import type { Workspace } from '../model/workspace';
 import { SECOND } from '../time/durations';
@@ -12,6 +18,7 @@ export interface Reminder {
   kind: 'return' | 'due';
   task: Task;
   fireAt: Instant;
+  wasNotified: boolean;
 }
 
 const KINDS = ['return', 'due'] as const;
@@ -19,6 +26,26 @@ const KINDS = ['return', 'due'] as const;
 /** Undefined for a notification that is not a reminder. */
 export function reminderKind(id: string): Reminder['kind'] | undefined {
   return KINDS.find((kind) => id.startsWith(`${kind}.`));
+}
+
+const nudgeTime = ({ at }: Switch) =>
+  at + DEFAULT_SETTINGS.returnDelaySec * SECOND;
+
+/** `reached` is the latest that the clock has read. A nudge whose time had come is never sent again. */
+export function moveSwitch(
+  moving: Switch,
+  at: Instant,
+  reached: Instant,
+): Switch {
+  return {
+    ...moving,
+    at,
+    nudgeNotified: moving.nudgeNotified || nudgeTime(moving) <= reached,
+  };
+}
+
+export function isDueAnswered({ dueAt, dueAnsweredAt }: Task): boolean {
+  return dueAt !== null && dueAnsweredAt !== null && dueAnsweredAt >= dueAt;
 }
 
 /** The unanswered nudge, whether or not its time has come. */
@@ -39,14 +66,16 @@ export function openNudge({
     id: `return.${lastSwitch.id}`,
     kind: 'return',
     task,
-    fireAt: lastSwitch.at + settings.returnDelaySec * SECOND,
+    fireAt: nudgeTime(lastSwitch),
+    wasNotified: lastSwitch.nudgeNotified,
   };
 }
 
-export const dismissNudge: Rule = ({ lastSwitch }) =>
-  lastSwitch && !lastSwitch.nudgeDismissed
+export function dismissNudge({ lastSwitch }: Workspace): Change | null {
+  return lastSwitch && !lastSwitch.nudgeDismissed
     ? { switches: [{ ...lastSwitch, nudgeDismissed: true }] }
     : null;
+}
 
 export function dueReminder(task: Task): Reminder | null {
   return task.dueAt === null
@@ -56,6 +85,7 @@ export function dueReminder(task: Task): Reminder | null {
         kind: 'due',
         task,
         fireAt: task.dueAt,
+        wasNotified: task.dueNotified,
       };
 }
 
@@ -63,7 +93,7 @@ export function dueReminder(task: Task): Reminder | null {
 export function openDueReminders({ backlog, settings }: Workspace): Reminder[] {
   if (!settings.dueRemindersOn) return [];
   return backlog
-    .filter((task) => !task.dueSeen)
+    .filter((task) => !isDueAnswered(task))
     .flatMap((task) => dueReminder(task) ?? []);
 }
 
@@ -81,7 +111,8 @@ export function planReminders(
   const nudge = openNudge(workspace);
   const nudges = nudge ? [nudge] : [];
   const due = openDueReminders(workspace);
-  const isAhead = ({ fireAt }: Reminder) => fireAt > now;
+  const isAhead = ({ fireAt, wasNotified }: Reminder) =>
+    fireAt > now && !wasNotified;
   return {
     ahead: [
       ...nudges.filter(isAhead),

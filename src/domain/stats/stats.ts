@@ -1,4 +1,4 @@
-import type { Instant, Session } from '../model/records';
+import type { Instant, Session, Task } from '../model/records';
 import { dayStart } from '../time/calendar';
 import { MINUTE } from '../time/durations';
 
@@ -16,6 +16,20 @@ export interface Counts {
   interruptions: number;
   /** Every closed session, of any day. Only All time uses it. */
   bankedMs: number;
+  /** Whether any time was recorded, or task finished, before the period. */
+  hasEarlier: number;
+}
+
+/** One task's share of one day. */
+export interface DayEntry extends Pick<
+  Task,
+  'id' | 'title' | 'status' | 'completedAt'
+> {
+  ms: number;
+  parts: number;
+  /** Null if it was only ticked off that day. */
+  from: Instant | null;
+  to: Instant | null;
 }
 
 export interface ChartPoint {
@@ -25,8 +39,10 @@ export interface ChartPoint {
 
 export interface Stats {
   period: Period;
-  /** Nothing to show yet: no finish, no switch and under a minute of focus. */
+  /** Nothing to show yet: no finish, no switch, no task from the day before and under a minute of focus. */
   isEmpty: boolean;
+  /** There is a day worth listing, this one or another. */
+  hasHistory: boolean;
   focusMs: number;
   completed: number;
   interruptions: number;
@@ -98,9 +114,14 @@ export function summarise(
     period === 'today'
       ? timeWithin(spans, from, to, now)
       : bankedMs + timeWithin(open, from, to, now);
+  const isEmpty =
+    focusMs < MINUTE &&
+    completed + interruptions === 0 &&
+    !spans.some(({ startedAt }) => startedAt < from);
   return {
     period,
-    isEmpty: focusMs < MINUTE && completed + interruptions === 0,
+    isEmpty,
+    hasHistory: !isEmpty || counts.hasEarlier > 0,
     focusMs,
     completed,
     interruptions,

@@ -19,9 +19,10 @@ export function closeTask(taskId: string, status: Closing): Rule {
 }
 
 /** Undoes `closeTask`. It never displaces a task that has become current since. */
-export function reopenTask(closed: Task, status: Task['status']): Rule {
-  return (workspace, context) => {
-    if (findTask(workspace, closed.id)) return null;
+export function undoClosing(taskId: string, status: Task['status']): Rule {
+  return async (workspace, context) => {
+    const [closed] = await context.past.tasks([taskId]);
+    if (!closed || findTask(workspace, taskId)) return null;
     const task = { ...closed, status, completedAt: null };
     if (workspace.current && isCurrent(task)) {
       return { tasks: [{ ...task, status: 'parked', parkedAt: context.now }] };
@@ -29,5 +30,19 @@ export function reopenTask(closed: Task, status: Task['status']): Rule {
     if (status !== 'active') return { tasks: [task] };
     const started = startTiming(task, context);
     return { tasks: [started.task], sessions: started.sessions };
+  };
+}
+
+/** Brings a finished task back with its time. One that was never started goes to the backlog. */
+export function reopenTask(taskId: string): Rule {
+  return async (workspace, { now, past }) => {
+    const [task] = await past.tasks([taskId]);
+    if (!task || task.status === 'deleted' || findTask(workspace, taskId))
+      return null;
+    const place =
+      task.firstStartedAt === null
+        ? ({ status: 'backlog' } as const)
+        : ({ status: 'parked', parkedAt: now, keptAt: null } as const);
+    return { tasks: [{ ...task, ...place, completedAt: null }] };
   };
 }

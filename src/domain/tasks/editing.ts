@@ -1,6 +1,12 @@
-import { isAhead, requireFuture, type DueChoice } from '../due/dueTimes';
+import {
+  isAhead,
+  requireFuture,
+  SNOOZE,
+  type DueChoice,
+} from '../due/dueTimes';
 import {
   newTask,
+  NO_DUE_TIME,
   type Instant,
   type Task,
   type Toggle,
@@ -40,9 +46,9 @@ function updateTask(
 function withDue(task: Task, due: DueChoice | null, now: Instant): Task {
   return {
     ...task,
+    ...NO_DUE_TIME,
     dueAt: due && requireFuture(due, now),
-    dueNotificationId: null,
-    dueSeen: false,
+    dueCountedFrom: due && 'inMs' in due ? now : null,
   };
 }
 
@@ -61,15 +67,15 @@ export function editTask(taskId: string, { title, due }: TaskEdit): Rule {
   });
 }
 
-export function markDueSeen(taskIds: string[]): Rule {
-  return ({ backlog }) => {
-    const unseen = backlog.filter(
-      (task) => !task.dueSeen && taskIds.includes(task.id),
-    );
-    return unseen.length > 0
-      ? { tasks: unseen.map((task) => ({ ...task, dueSeen: true })) }
-      : null;
-  };
+export function dismissDue(taskId: string): Rule {
+  return updateTask(taskId, (task, now) => ({ ...task, dueAnsweredAt: now }));
+}
+
+export function snoozeDue(taskId: string): Rule {
+  return updateTask(taskId, (task, now) => ({
+    ...withDue(task, SNOOZE.due, now),
+    dueSnoozedFrom: task.dueSnoozedFrom ?? task.dueAt,
+  }));
 }
 
 export function longParkedFrom(task: Task): Instant {

@@ -1,17 +1,18 @@
 import type { Change } from '../model/change';
 import { newTask, type Task } from '../model/records';
 import type { Rule, RuleContext } from '../model/rule';
-import { findTask, type Workspace } from '../model/workspace';
+import { findTask, unfinishedTasks, type Workspace } from '../model/workspace';
+import { dismissNudge } from '../reminders/reminders';
 import { requireNote, requireTitle, titleKey } from '../titles/titles';
 import { startTiming, stopTiming } from './timing';
 
 /** The unfinished task that a clean title names, ignoring case. */
 export function findByTitle(
-  { current, parked, backlog }: Workspace,
+  workspace: Workspace,
   title: string,
 ): Task | undefined {
   const key = titleKey(title);
-  return [...(current ? [current] : []), ...parked, ...backlog].find(
+  return unfinishedTasks(workspace).find(
     (task) => titleKey(task.title) === key,
   );
 }
@@ -71,6 +72,8 @@ function makeCurrent(
     ],
     sessions: [...stopped.sessions, ...started.sessions],
     switches: [
+      // Only the latest parked task is nudged.
+      ...(dismissNudge(workspace)?.switches ?? []),
       {
         id: newId(),
         fromTaskId: current.id,
@@ -79,6 +82,7 @@ function makeCurrent(
         returnNotificationId: null,
         returnedAt: null,
         nudgeDismissed: isGoingBack || !settings.returnRemindersOn,
+        nudgeNotified: false,
       },
     ],
     returned,

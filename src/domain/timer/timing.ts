@@ -2,9 +2,6 @@ import type { Change } from '../model/change';
 import type { EndReason, Instant, Session, Task } from '../model/records';
 import type { Rule, RuleContext } from '../model/rule';
 import type { Workspace } from '../model/workspace';
-import { HOUR } from '../time/durations';
-
-const LONG_SESSION_MS = 12 * HOUR;
 
 /** A stopped timer has no origin. A running one never reads less than it has banked. */
 export function timerReading(
@@ -53,7 +50,8 @@ export function startTiming(
         startedAt: now,
         endedAt: null,
         endReason: null,
-        kept: false,
+        keptAt: null,
+        sleeps: null,
       },
     ],
   };
@@ -94,24 +92,3 @@ export const continueTimer: Rule = ({ current }, context) => {
   const { task, sessions } = startTiming(current, context);
   return { tasks: [task], sessions };
 };
-
-export function isLongSession(
-  session: Session | null,
-  now: Instant,
-): session is Session {
-  return (
-    session !== null &&
-    !session.kept &&
-    now - session.startedAt > LONG_SESSION_MS
-  );
-}
-
-export const keepLongSession: Rule = ({ session }, { now }) =>
-  isLongSession(session, now)
-    ? { sessions: [{ ...session, kept: true }] }
-    : null;
-
-export const trimLongSession: Rule = ({ current, session }, { now }) =>
-  current && isLongSession(session, now)
-    ? pauseAt(current, session, session.startedAt + LONG_SESSION_MS)
-    : null;

@@ -37,7 +37,9 @@ export function CaptureForm(): ReactNode {
           onPress={add}
         />
       </TitleField>
-      <DueChooser key={addedCount} due={due} onChange={setDue} />
+      {(text || due) && (
+        <DueChooser key={addedCount} due={due} onChange={setDue} />
+      )}
     </ScrollView>
   );
 }

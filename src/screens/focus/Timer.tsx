@@ -1,15 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ElapsedClock } from '../../components/ElapsedClock';
-import { formatClock } from '../../domain/time/durations';
+import { DAY, formatClock } from '../../domain/time/durations';
 import { useMinute } from '../../hooks/useClock';
 import { useElapsed } from '../../hooks/useElapsed';
 import { useStoreState } from '../../hooks/useRuntime';
-import { formatPastTime } from '../../services/clock/dateWords';
+import { formatShortDate, formatTime } from '../../services/clock/dateWords';
 import { layout } from '../../theme/layout';
-import { size, space } from '../../theme/metrics';
+import { radius, size, space } from '../../theme/metrics';
+import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
 import { useBox } from '../../ui/useBox';
 import { webOnly } from '../../ui/webOnly';
 import { Arc } from './Arc';
@@ -50,17 +53,33 @@ function Digits({ width, fit, isPaused }: DigitsProps): ReactNode {
   );
 }
 
-function Caption(): ReactNode {
-  const startedAt = useStoreState(
-    ({ workspace }) => workspace.session?.startedAt,
-  );
+/** The way to fix the running session, or the last one while paused. */
+function SinceLine(): ReactNode {
+  const navigation = useNavigation();
+  const { current, session } = useStoreState((state) => state.workspace);
   const now = useMinute();
+  if (!current?.firstStartedAt) return null;
+  const format =
+    now - (session?.startedAt ?? now) < DAY ? formatTime : formatShortDate;
+  const words = session ? `since ${format(session.startedAt)}` : 'paused';
   return (
-    <Text variant="caption" tone="textSecondary" style={layout.centredText}>
-      {startedAt === undefined
-        ? 'take your time'
-        : `since ${formatPastTime(startedAt, now)}`}
-    </Text>
+    <Touchable
+      aria-label={`Fix the time, ${words}`}
+      onPress={() =>
+        navigation.navigate(
+          'FixTime',
+          session ? { sessionId: session.id } : { taskId: current.id },
+        )
+      }
+      style={styles.since}
+    >
+      <View style={styles.sinceWords}>
+        <Text variant="caption" tone="textSecondary">
+          {words}
+        </Text>
+        <Icon name="edit" size={size.iconSmall} />
+      </View>
+    </Touchable>
   );
 }
 
@@ -83,7 +102,7 @@ export function Timer({ isPaused, layoutKey }: Props): ReactNode {
         <Arc
           diameter={isAround ? diameter : size.control}
           isPaused={isPaused}
-          style={isAround && styles.behind}
+          style={isAround ? styles.behind : styles.beside}
         />
         <View style={[styles.centred, isAround && styles.within]}>
           <Digits
@@ -91,7 +110,7 @@ export function Timer({ isPaused, layoutKey }: Props): ReactNode {
             fit={isAround ? FIT_WITHIN : FIT_BESIDE}
             isPaused={isPaused}
           />
-          <Caption />
+          <SinceLine />
         </View>
       </View>
     </View>
@@ -99,10 +118,17 @@ export function Timer({ isPaused, layoutKey }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  room: { flexGrow: 1, minHeight: size.bar },
+  room: { flexGrow: 1, minHeight: size.bar + space.lg },
   centred: { alignItems: 'center', justifyContent: 'center' },
   behind: { position: 'absolute' },
-  within: { paddingTop: space.sm },
+  beside: { marginBottom: space.xl },
+  within: { paddingTop: space.xxl },
+  since: {
+    minHeight: size.target,
+    minWidth: size.target,
+    borderRadius: radius.sm,
+  },
+  sinceWords: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   // A box of fixed size keeps each tick's layout from reaching the rest of the page.
   digits: {
     textAlign: 'center',

@@ -11,6 +11,11 @@ import { Confirm } from './Confirm';
 const tasks = (count: number) =>
   `${count.toLocaleString()} ${count === 1 ? 'task' : 'tasks'}`;
 
+const mendedWords = (count: number) =>
+  count > 0
+    ? ` ${count.toLocaleString()} of its timed stretches overlapped or ran past now, and will be shortened so that no time counts twice.`
+    : '';
+
 /** `whileIdle` follows the buttons, except while a restore waits to be confirmed. */
 export function Copies({ whileIdle }: { whileIdle: ReactNode }): ReactNode {
   const { saveCopy, chooseCopy, restoreCopy } = useActions();
@@ -52,7 +57,7 @@ export function Copies({ whileIdle }: { whileIdle: ReactNode }): ReactNode {
       {!copy && whileIdle}
       {copy && (
         <Confirm
-          warning={`This replaces everything here (${tasks(copy.tasksHere)}, their time and your settings) with the copy’s ${tasks(copy.records.tasks.length)}.`}
+          warning={`This replaces everything here (${tasks(copy.tasksHere)}, their time and your settings) with the copy’s ${tasks(copy.records.tasks.length)}.${mendedWords(copy.mended)}`}
           action="Replace"
           isDisabled={isBusy}
           onConfirm={() =>

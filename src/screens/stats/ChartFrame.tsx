@@ -13,7 +13,10 @@ import { SectionLabel } from '../../ui/SectionLabel';
 import { useTextScale } from '../../ui/useTextScale';
 
 const GRID_STEPS = 3;
-const ROUND_MINUTES = [1, 2, 5, 10, 20, 30, 60, 90, 120, 180, 240, 360, 500];
+const ROUND_MINUTES = [
+  1, 2, 5, 10, 20, 30, 40, 60, 90, 120, 180, 240, 360, 480, 540,
+];
+const MOST_IN_MINUTES = 120;
 const MOST_AXIS_SCALE = 1.4;
 
 export interface Plot {
@@ -31,7 +34,7 @@ interface Props {
   children(plot: Plot): ReactNode;
 }
 
-/** The card, grid and axes of a chart of minutes. */
+/** The card, grid and axes of a chart of time. */
 export function ChartFrame({
   name,
   description,
@@ -52,6 +55,10 @@ export function ChartFrame({
   const step =
     ROUND_MINUTES.find((minutes) => minutes >= neededStep) ??
     Math.ceil(neededStep);
+  const axisWords = (minutes: number) =>
+    step * GRID_STEPS > MOST_IN_MINUTES
+      ? `${(minutes / 60).toLocaleString()}h`
+      : `${minutes}m`;
   const [left, right, top, bottom] = [
     3 * fontSize,
     width - space.xs,
@@ -87,7 +94,7 @@ export function ChartFrame({
                     stroke={color.track}
                   />
                   <SvgText {...axisText} x={0} y={y + fontSize / 3}>
-                    {line * step}
+                    {line && axisWords(line * step)}
                   </SvgText>
                 </Fragment>
               );

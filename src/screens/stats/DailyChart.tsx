@@ -22,7 +22,7 @@ export function DailyChart({ points }: { points: ChartPoint[] }): ReactNode {
 
   return (
     <ChartFrame
-      name={`Focus minutes, last ${points.length} days`}
+      name={`Focus, last ${points.length} days`}
       description={`Focus by day. ${days.join('; ') || 'None on these days'}.`}
       points={points}
       ticks={[...ticks, { share: 1, label: 'Today' }]}

@@ -24,7 +24,7 @@ export function StatCards({ stats }: { stats: Stats }): ReactNode {
 
   return (
     <View style={styles.cards}>
-      {Object.entries(figures).map(([label, figure]) => {
+      {Object.entries(figures).map(([label, figure], index) => {
         const value = stats.isEmpty ? DASH : figure;
         return (
           <Card
@@ -32,7 +32,10 @@ export function StatCards({ stats }: { stats: Stats }): ReactNode {
             accessible
             role="group"
             aria-label={`${label}: ${value}`}
-            style={[styles.card, { flexBasis }]}
+            style={[
+              styles.card,
+              { flexBasis: index === 0 ? '100%' : flexBasis },
+            ]}
           >
             <Text variant="figure">{value}</Text>
             <Text variant="label" tone="textSecondary" style={styles.label}>

@@ -20,7 +20,7 @@ export function TodayChart({ points }: { points: ChartPoint[] }): ReactNode {
 
   return (
     <ChartFrame
-      name="Focus minutes today"
+      name="Focus today"
       description={`Focus rose from nothing at ${formatTime(began.at)} to ${formatDuration(last.ms)} at ${formatTime(last.at)}.`}
       points={points}
       ticks={TICK_HOURS.map((hour) => atTimeOfDay(from, hour)).map((at) => ({

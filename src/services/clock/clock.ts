@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import type { Instant } from '../../domain/model/records';
 import { SECOND } from '../../domain/time/durations';
 import { createAlarms, type Alarms } from './alarms';
-import { createJumpWatch, type JumpWatch } from './jumps';
+import { createJumpWatch, type Habits, type JumpWatch } from './jumps';
 
 /** Timers stand still while a computer sleeps, so the wall clock is read this often even out of sight. */
 const HIDDEN_BEAT_MS = 15 * SECOND;
@@ -28,7 +28,7 @@ export interface Clock extends Pick<Alarms, 'wakeAt'> {
 
 const isOnScreen = () => AppState.currentState !== 'background';
 
-export function createClock(): Clock {
+export function createClock(habits: Habits): Clock {
   const alarms = createAlarms();
   const shown = new Set<() => void>();
   const evenHidden = new Set<() => void>();
@@ -81,7 +81,7 @@ export function createClock(): Clock {
       origin = timerOrigin;
       scheduleTick();
     },
-    jumps: createJumpWatch(),
+    jumps: createJumpWatch(habits, isOnScreen),
     stop() {
       foreground.remove();
       clearTimeout(timer);

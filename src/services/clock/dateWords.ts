@@ -62,6 +62,19 @@ export function formatPastTime(at: Instant, now: Instant): string {
 /** "Today 4:30 PM", "Tomorrow 9:00 AM", "Mon 11 Jan, 9:00 AM", "Was due 1:00 PM". */
 export function formatDue(at: Instant, now: Instant): string {
   if (at <= now) return `Was due ${formatPastTime(at, now)}`;
-  const day = ['Today', 'Tomorrow'][calendarDaysBetween(at, now)];
+  return formatDayAndTime(at, now);
+}
+
+const nearDay = (at: Instant, now: Instant) =>
+  ['Yesterday', 'Today', 'Tomorrow'][calendarDaysBetween(at, now) + 1];
+
+/** "Yesterday", "Today", "Thu 7 Jan". */
+export function formatDay(at: Instant, now: Instant): string {
+  return nearDay(at, now) ?? formatDate(at, now);
+}
+
+/** "Today 4:30 PM", "Mon 11 Jan, 9:00 AM". */
+export function formatDayAndTime(at: Instant, now: Instant): string {
+  const day = nearDay(at, now);
   return day ? `${day} ${formatTime(at)}` : formatDateTime(at, now);
 }

@@ -1,8 +1,9 @@
 import type { DueChoice } from '../../domain/due/dueTimes';
 import {
   addToBacklog,
+  dismissDue,
   editTask,
-  markDueSeen,
+  snoozeDue,
   type TaskEdit,
 } from '../../domain/tasks/editing';
 import { confirmation } from '../state';
@@ -13,7 +14,8 @@ export interface BacklogActions {
   /** Adds from outside the Backlog tab, where the new row is not there to see. */
   saveForLater(title: string): Promise<boolean>;
   edit(taskId: string, edit: TaskEdit): Promise<boolean>;
-  dismissDue(taskIds: string[]): Promise<boolean>;
+  dismissDue(taskId: string): Promise<boolean>;
+  snoozeDue(taskId: string): Promise<boolean>;
 }
 
 export function createBacklogActions({ commit }: ActionTools): BacklogActions {
@@ -31,6 +33,7 @@ export function createBacklogActions({ commit }: ActionTools): BacklogActions {
     edit: (taskId, edit) =>
       commit(editTask(taskId, edit), () => ({ highlighted: { taskId } })),
 
-    dismissDue: (taskIds) => commit(markDueSeen(taskIds)),
+    dismissDue: (taskId) => commit(dismissDue(taskId)),
+    snoozeDue: (taskId) => commit(snoozeDue(taskId)),
   };
 }

@@ -1,18 +1,30 @@
+import type { Task } from '../../domain/model/records';
 import { findTask } from '../../domain/model/workspace';
 import {
   closeTask,
   reopenTask,
+  undoClosing,
   type Closing,
 } from '../../domain/tasks/closing';
+import { formatDuration, SECOND } from '../../domain/time/durations';
 import { rememberTitle } from '../../domain/titles/titleHistory';
+import { confirmation, offerUndo, withoutFixUndo } from '../state';
 import type { ActionTools } from './tools';
 
 export interface ClosingActions {
   finish(taskId: string): Promise<boolean>;
   remove(taskId: string): Promise<boolean>;
-  /** Brings back the task closed last. The one before it is then on offer. */
+  reopen(taskId: string): Promise<boolean>;
+  /** Takes back the latest thing that can be. The one before it is then on offer. */
   undo(): Promise<void>;
   holdUndo(isHeld: boolean): void;
+}
+
+function closedWords({ status, title, accumulatedMs }: Task): string {
+  const time = accumulatedMs >= SECOND && formatDuration(accumulatedMs);
+  if (status === 'done')
+    return `Finished “${title}”${time ? ` in ${time}` : ''}`;
+  return `Deleted “${title}”${time ? `. Its ${time} leaves Stats.` : ''}`;
 }
 
 export function createClosingActions({
@@ -28,13 +40,16 @@ export function createClosingActions({
         const status = findTask(before, taskId)?.status;
         if (!task || !status) return {};
         const {
-          undoables,
           history: { titles },
           offeredId,
         } = store.getState();
-        // A row still marked from before would pull the list back to it as this one goes.
         const closed = {
-          undoables: [...undoables, { task, status }],
+          ...offerUndo(store.getState(), {
+            text: closedWords(task),
+            undo: undoClosing(taskId, status),
+            task,
+          }),
+          // A row still marked from before would pull the list back to it as this one goes.
           highlighted: null,
         };
         if (task.completedAt === null) return closed;
@@ -55,27 +70,42 @@ export function createClosingActions({
     finish: (taskId) => close(taskId, 'done'),
     remove: (taskId) => close(taskId, 'deleted'),
 
+    async reopen(taskId) {
+      const isSaved = await commit(
+        reopenTask(taskId),
+        ({ tasks: [task] = [] }) => ({
+          ...confirmation(
+            `“${task?.title}” is ${task?.status === 'parked' ? 'parked, with its time' : 'back in your backlog'}.`,
+          ),
+          undoables: withoutFixUndo(store.getState()).undoables.filter(
+            (undoable) => undoable.task?.id !== taskId,
+          ),
+        }),
+      );
+      if (isSaved) void loadHistory();
+      return isSaved;
+    },
+
     holdUndo: (isUndoHeld) => store.setState({ isUndoHeld }),
 
     async undo() {
       const latest = store.getState().undoables.at(-1);
       if (!latest) return;
-      const reopen = reopenTask(latest.task, latest.status);
       const isSaved = await commit(
         // By its turn in the queue, a second tap or a restore may have taken it away.
         (workspace, context) =>
           store.getState().undoables.includes(latest)
-            ? reopen(workspace, context)
+            ? latest.undo(workspace, context)
             : null,
         () => ({
           undoables: store
             .getState()
             .undoables.filter((undoable) => undoable !== latest),
           offeredId: null,
-          highlighted: { taskId: latest.task.id },
+          highlighted: latest.task ? { taskId: latest.task.id } : null,
         }),
       );
-      if (isSaved && latest.task.status === 'done') void loadHistory();
+      if (isSaved && latest.task?.status === 'done') void loadHistory();
     },
   };
 }

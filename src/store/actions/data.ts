@@ -1,28 +1,25 @@
 import { countTasks, readRecords } from '../../db/reads';
-import { readStats } from '../../db/stats';
+import type { MendedCopy } from '../../domain/copies/mending';
 import {
   checkCopySize,
   copyFileName,
   writeCopy,
 } from '../../domain/copies/savedCopy';
 import type { Change } from '../../domain/model/change';
-import type { Records, Toggle } from '../../domain/model/records';
+import type { Toggle } from '../../domain/model/records';
 import { Refusal } from '../../domain/model/refusal';
-import type { Period, Stats } from '../../domain/stats/stats';
 import { setToggle } from '../../domain/tasks/editing';
 import { NO_DRAFTS } from '../drafts';
 import { confirmation, NO_TASK_REFERENCES, problem } from '../state';
 import type { ActionTools } from './tools';
 
 /** A copy that has passed every check, and waits for the user's Replace. */
-export interface CheckedCopy {
-  records: Records;
+export interface CheckedCopy extends MendedCopy {
   tasksHere: number;
 }
 
 export interface DataActions {
   setToggle(toggle: Toggle, isOn: boolean): Promise<boolean>;
-  readStats(period: Period): Promise<Stats>;
   saveCopy(): Promise<void>;
   /** Null if the user cancels. Rejects with a `Refusal` that names what is wrong with the file. */
   chooseCopy(): Promise<CheckedCopy | null>;
@@ -55,8 +52,6 @@ export function createDataActions({
   return {
     setToggle: (toggle, isOn) => commit(setToggle(toggle, isOn)),
 
-    readStats: (period) => queue((sql) => readStats(sql, period, Date.now())),
-
     async saveCopy() {
       try {
         const text = writeCopy(await queue(readRecords), Date.now());
@@ -77,7 +72,7 @@ export function createDataActions({
         // Loaded on demand, since the schema library is large and seldom needed.
         const { readCopy } = await import('../../domain/copies/copyReader');
         return {
-          records: readCopy(await file.read()),
+          ...readCopy(await file.read(), Date.now()),
           tasksHere: await queue(countTasks),
         };
       } catch (error) {

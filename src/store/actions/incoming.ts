@@ -19,8 +19,7 @@ export function createIncomingActions(
   { store, commit, finishWrites }: ActionTools,
   actions: TimerActions & BacklogActions,
 ): IncomingActions {
-  const pickUp = async (taskId: string) =>
-    actions.mustAskFirst() || actions.pickUp(taskId);
+  const { pickUp } = actions;
 
   async function answerNudge(
     reminderId: string,
@@ -46,9 +45,7 @@ export function createIncomingActions(
       });
     if (answer === 'accept') store.setState({ destination: 'Focus' });
     if (!task) return;
-    await (answer === 'accept'
-      ? pickUp(task.id)
-      : actions.dismissDue([task.id]));
+    await (answer === 'accept' ? pickUp(task.id) : actions.dismissDue(task.id));
   }
 
   return {
@@ -64,7 +61,7 @@ export function createIncomingActions(
     async openLink(link) {
       store.setState({ destination: 'Focus' });
       await finishWrites();
-      if (!actions.mustAskFirst()) await commit(followLink(link));
+      await commit(followLink(link));
     },
   };
 }

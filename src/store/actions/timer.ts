@@ -2,13 +2,7 @@ import type { Rule } from '../../domain/model/rule';
 import { dismissNudge } from '../../domain/reminders/reminders';
 import { keepParked } from '../../domain/tasks/editing';
 import { pickUp, startTitled } from '../../domain/timer/switching';
-import {
-  continueTimer,
-  isLongSession,
-  keepLongSession,
-  pauseTimer,
-  trimLongSession,
-} from '../../domain/timer/timing';
+import { continueTimer, pauseTimer } from '../../domain/timer/timing';
 import type { ActionTools } from './tools';
 
 /** Each write resolves to false if it changed nothing because of a problem. */
@@ -20,10 +14,6 @@ export interface TimerActions {
   dismissNudge(): Promise<boolean>;
   declineOffer(): void;
   keepParked(taskId: string): Promise<boolean>;
-  keepLongSession(): Promise<boolean>;
-  trimLongSession(): Promise<boolean>;
-  /** Ending a session from outside the app would bank a forgotten timer for good, so "Still on this?" comes first. */
-  mustAskFirst(): boolean;
 }
 
 export function createTimerActions({
@@ -45,9 +35,5 @@ export function createTimerActions({
     dismissNudge: () => commit(dismissNudge),
     declineOffer: () => store.setState({ offeredId: null }),
     keepParked: (taskId) => commit(keepParked(taskId)),
-    keepLongSession: () => commit(keepLongSession),
-    trimLongSession: () => commit(trimLongSession),
-    mustAskFirst: () =>
-      isLongSession(store.getState().workspace.session, Date.now()),
   };
 }

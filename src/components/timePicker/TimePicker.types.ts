@@ -1,9 +1,8 @@
 import type { Instant } from '../../domain/model/records';
 
-export const PICKER_LABEL = 'Due date and time';
-
-export interface DuePickerProps {
-  initial: Instant;
+export interface TimePickerProps {
+  label: string;
+  value: Instant;
   onPick(at: Instant): void;
   /** Only dialogs close by themselves. */
   onClose(): void;

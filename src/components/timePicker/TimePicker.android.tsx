@@ -3,21 +3,22 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { atTimeOfDay } from '../../domain/time/calendar';
 import { uses24HourClock } from '../../services/clock/habit';
-import type { DuePickerProps } from './DuePicker.types';
+import type { TimePickerProps } from './TimePicker.types';
 
-export const PICKS_ON_OPEN = false;
+/** Whether it shows a time in the page, which then stands as the choice. */
+export const IS_PICKER_INLINE = false;
 
-/** Android asks for the date, then the time. Its time dialog allows the past, which saving refuses. */
-export function DuePicker({
-  initial,
+/** Android asks for the date, then the time. */
+export function TimePicker({
+  value,
   onPick,
   onClose,
-}: DuePickerProps): ReactNode {
+}: TimePickerProps): ReactNode {
   const open = useEffectEvent(() => {
     const askTime = (day: Date) =>
       DateTimePickerAndroid.open({
         mode: 'time',
-        value: new Date(initial),
+        value: new Date(value),
         is24Hour: uses24HourClock(),
         onDismiss: onClose,
         onValueChange(_, time) {
@@ -29,8 +30,7 @@ export function DuePicker({
       });
     DateTimePickerAndroid.open({
       mode: 'date',
-      value: new Date(initial),
-      minimumDate: new Date(),
+      value: new Date(value),
       onDismiss: onClose,
       onValueChange: (_, day) => askTime(day),
     });

@@ -1,24 +1,41 @@
-import { useState, type CSSProperties, type ReactNode } from 'react';
+import {
+  useLayoutEffect,
+  useRef,
+  useState,
+  type CSSProperties,
+  type ReactNode,
+} from 'react';
 
 import { localStamp } from '../../domain/time/calendar';
 import { color } from '../../theme/color';
 import { radius, size, space } from '../../theme/metrics';
 import { font } from '../../theme/typography';
 import { Problem } from '../../ui/Problem';
-import { PICKER_LABEL, type DuePickerProps } from './DuePicker.types';
+import type { TimePickerProps } from './TimePicker.types';
 
-export const PICKS_ON_OPEN = true;
+/** Whether it shows a time in the page, which then stands as the choice. */
+export const IS_PICKER_INLINE = true;
 
-export function DuePicker({ initial, onPick }: DuePickerProps): ReactNode {
-  const [defaultValue] = useState(() => localStamp(initial).slice(0, -3));
+export function TimePicker({
+  label,
+  value,
+  onPick,
+}: TimePickerProps): ReactNode {
+  const input = useRef<HTMLInputElement>(null);
+  const stamp = localStamp(value).slice(0, -3);
+  // Setting it again as the user types would throw the caret back.
+  useLayoutEffect(() => {
+    if (input.current && input.current.value !== stamp)
+      input.current.value = stamp;
+  }, [stamp]);
   const [isWhole, setWhole] = useState(true);
   return (
     <>
       <input
         type="datetime-local"
-        aria-label={PICKER_LABEL}
+        aria-label={label}
         autoFocus
-        defaultValue={defaultValue}
+        ref={input}
         max="9999-12-31T00:00"
         onChange={({ target }) => {
           // With no zone in the text, this is local time.
