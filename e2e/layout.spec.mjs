@@ -217,6 +217,7 @@ test('a sheet springs back from a short drag, and a long one shuts it', async ({
   page,
 }) => {
   await app.start('Draft report');
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.press('Switch');
   for (const [distance, sheets] of [
     [40, 1],

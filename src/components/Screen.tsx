@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useStoreState } from '../hooks/useRuntime';
 import { layout } from '../theme/layout';
 import { size, space } from '../theme/metrics';
 import { Backdrop } from '../ui/Backdrop';
@@ -39,6 +40,17 @@ export function Screen({
     paddingLeft: left,
     paddingRight: right,
   };
+  // A short window cannot spare a toast its own room, so it borrows the header's.
+  const hasToast = useStoreState(
+    ({ message, undoables }) => message !== null || undoables.length > 0,
+  );
+  const lendsHeader = isShort && hasToast;
+  const toasts = (
+    <>
+      <MessageToast />
+      <UndoToast />
+    </>
+  );
 
   return (
     <Backdrop variant={isFocus ? 'focus' : 'plain'} role="main" style={insets}>
@@ -55,15 +67,25 @@ export function Screen({
             isShort ? styles.shortHeader : styles.header,
           ]}
         >
-          <Text {...FOCUS_LANDING} variant="screenName" headingLevel={1}>
+          <Text
+            {...FOCUS_LANDING}
+            variant="screenName"
+            headingLevel={1}
+            style={lendsHeader && layout.spokenOnly}
+          >
             {name}
           </Text>
-          <HeaderChip isOnFocus={isFocus} />
+          {lendsHeader ? (
+            <View aria-live="polite" style={layout.fill}>
+              {toasts}
+            </View>
+          ) : (
+            <HeaderChip isOnFocus={isFocus} />
+          )}
         </View>
         <View style={layout.fill}>{children}</View>
         <View aria-live="polite" style={[layout.column, styles.foot]}>
-          <MessageToast />
-          <UndoToast />
+          {!isShort && toasts}
           {questions}
         </View>
       </KeyboardAvoidingView>

@@ -5,8 +5,10 @@ import { color, glow } from '../../theme/color';
 import { layout } from '../../theme/layout';
 import { radius, size, space } from '../../theme/metrics';
 import { Appear } from '../../ui/Appear';
+import { CompactButtons } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useIsShort } from '../../ui/windowSize';
 
 interface Props {
   text: string;
@@ -16,17 +18,26 @@ interface Props {
 
 export function Toast({ text, isProblem, children }: Props): ReactNode {
   useAnnouncement(text);
+  const isShort = useIsShort();
   return (
-    <Appear style={[layout.row, styles.toast, isProblem && styles.problem]}>
+    <Appear
+      style={[
+        layout.row,
+        styles.toast,
+        isShort && styles.slim,
+        isProblem && styles.problem,
+      ]}
+    >
       <Text
-        variant="small"
+        variant={isShort ? 'caption' : 'small'}
+        isUserText
         role={isProblem ? 'alert' : undefined}
-        numberOfLines={isProblem ? undefined : 2}
+        numberOfLines={isProblem ? undefined : isShort ? 2 : 3}
         style={layout.fill}
       >
         {text}
       </Text>
-      {children}
+      <CompactButtons value>{children}</CompactButtons>
     </Appear>
   );
 }
@@ -44,6 +55,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     borderWidth: size.hairline,
     borderColor: color.track,
+  },
+  slim: {
+    minHeight: size.target,
+    marginVertical: 0,
+    marginBottom: 0,
+    paddingVertical: 0,
   },
   problem: { borderColor: color.danger },
 });
