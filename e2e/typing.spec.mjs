@@ -130,7 +130,7 @@ test('the core job needs no pointer, and shortcuts never fire in a field', async
   await keyboard.press('b');
   await app.isOn('Draft report');
   await keyboard.press('d');
-  await expect(app.button('Resume dp bs')).toBeFocused();
+  await expect(app.button('Go back')).toBeFocused();
   await keyboard.press('Control+z');
   await app.isOn('Draft report');
 });
@@ -142,7 +142,7 @@ test('typing over the offer names a new task, and fires no shortcut', async ({
   await app.start('Report');
   await app.switchTo('Mail');
   await app.press('Done');
-  await expect(app.button('Resume Report')).toBeFocused();
+  await expect(app.button('Go back')).toBeFocused();
   await page.keyboard.type('buy dog food\n');
   await app.isOn('buy dog food');
   await expect(app.button('Resume Report')).toBeVisible();

@@ -59,7 +59,13 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     ['Draft report', 'Later', { lastSwitch: { nudgeDismissed: true } }, 1],
     ['Draft report', undefined, { current: { title: 'Call' } }, 1],
     ['Taxes', 'Start now', { current: { title: 'Taxes' } }, 2],
-    ['Taxes', 'Later', { backlog: [{ dueAnsweredAt: expect.any(Number) }] }, 1],
+    ['Taxes', 'Done', { backlog: [], current: { title: 'Call' } }, 1],
+    [
+      'Taxes',
+      'In 15 min',
+      { backlog: [{ dueAt: +new Date('2027-01-06T16:15Z') }] },
+      1,
+    ],
     ['Taxes', undefined, { current: { title: 'Call' } }, 1],
   ])(
     'with the app killed, %s: %s acts once',
@@ -92,6 +98,15 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     await phone.relaunch();
     await act();
     expect(reminders(system.pending).map(({ title }) => title)).toEqual(left);
+  });
+
+  test('In 15 min on a killed app schedules the next one without another launch', async () => {
+    phone.kill();
+    await phone.wait(2 * HOUR);
+    await phone.press('Taxes', 'In 15 min');
+    expect([...system.pending.values()]).toMatchObject([
+      { trigger: { date: Date.now() + 15 * MINUTE } },
+    ]);
   });
 
   test('a notification that is not a reminder is left alone', async () => {

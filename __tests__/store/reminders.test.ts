@@ -142,12 +142,16 @@ describe('due reminders', () => {
     await startEach('A', 'B');
     const hours = (from) =>
       Array.from({ length: 60 }, (_, index) => `Hour ${from + index}`);
-    expect(device.pendingBodies()).toEqual(['A', ...hours(1)].sort());
+    expect(device.pendingBodies()).toEqual(
+      ['A', 'Open the app for 140 more reminders.', ...hours(1)].sort(),
+    );
 
     await device.wait(10 * HOUR);
     jest.advanceTimersByTime(MINUTE);
     await settle();
-    expect(device.pendingBodies()).toEqual(hours(11).sort());
+    expect(device.pendingBodies()).toEqual(
+      ['Open the app for 130 more reminders.', ...hours(11)].sort(),
+    );
   });
 
   test('a kill during the undo toast leaves none', async () => {

@@ -43,6 +43,8 @@ export const USER_STEPS = [
   step('dismissNudge'),
   step('fixSession', [position, fix], 3),
   step('keepSession', [position]),
+  step('letGo', [position]),
+  step('moveToBacklog', [position]),
   step('reopen', [position]),
   step('dismissDue', [position]),
   step('snoozeDue', [position]),
@@ -73,7 +75,11 @@ export const MISHAPS = [
   ),
   step('failStatement', [fc.integer({ min: 1, max: 6 })], 2),
   step('permission', [fc.constantFrom('granted', 'granted', 'denied')]),
-  step('answer', [position, fc.constantFrom('accept', 'later', 'open')], 2),
+  step(
+    'answer',
+    [position, fc.constantFrom('accept', 'later', 'open', 'done', 'snooze')],
+    2,
+  ),
 ];
 
 export const randomUse = (steps) =>

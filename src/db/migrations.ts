@@ -59,8 +59,14 @@ const MIGRATIONS = [
   ALTER TABLE tasks ADD COLUMN dueCountedFrom INTEGER;
   ALTER TABLE tasks ADD COLUMN dueSnoozedFrom INTEGER;
   ALTER TABLE tasks ADD COLUMN dueNotified INTEGER NOT NULL DEFAULT 0;
-  UPDATE tasks SET dueAnsweredAt = dueAt WHERE dueSeen;
+  ALTER TABLE tasks ADD COLUMN notedAtMs INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE tasks ADD COLUMN letGoAt INTEGER;
+  UPDATE tasks SET notedAtMs = accumulatedMs WHERE note IS NOT NULL;
+  UPDATE tasks SET dueAnsweredAt = dueAt WHERE dueSeen OR (status != 'backlog' AND dueAt <= unixepoch() * 1000);
   ALTER TABLE tasks DROP COLUMN dueSeen;
+
+  DROP INDEX tasks_by_status;
+  CREATE INDEX tasks_by_status ON tasks (status, completedAt, accumulatedMs, firstStartedAt);
 
   ALTER TABLE sessions ADD COLUMN keptAt INTEGER;
   ALTER TABLE sessions ADD COLUMN sleeps TEXT;

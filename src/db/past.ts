@@ -13,6 +13,7 @@ const TASK_STAMPS = [
   'completedAt',
   'parkedAt',
   'keptAt',
+  'letGoAt',
   'dueAnsweredAt',
   'dueCountedFrom',
 ];
@@ -25,7 +26,7 @@ const LAST_LULL_END = `
     UNION ALL SELECT ?2, ?2)
   SELECT max(begins) AS at
   FROM (SELECT begins, max(ends) OVER (ORDER BY begins ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING) AS before FROM spans)
-  WHERE before IS NULL OR begins - before > ?1`;
+  WHERE begins <= ?2 AND (before IS NULL OR begins - before > ?1)`;
 
 const nearestEnd = (side: string, order: string) =>
   `(SELECT endedAt FROM sessions WHERE endedAt ${side} AND endedAt > startedAt AND ${LIVE_SESSION} ORDER BY endedAt ${order} LIMIT 1)`;

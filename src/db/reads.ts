@@ -18,7 +18,7 @@ const DELETED_TASK_IDS = "(SELECT id FROM tasks WHERE status = 'deleted')";
 export const LIVE_SESSION = `taskId NOT IN ${DELETED_TASK_IDS}`;
 export const LIVE_SWITCH = `fromTaskId NOT IN ${DELETED_TASK_IDS} AND toTaskId NOT IN ${DELETED_TASK_IDS}`;
 
-const UNFINISHED_TASK = `status IN ('${UNFINISHED_STATUSES.join("', '")}')`;
+const UNFINISHED_TASK = `status IN ('${UNFINISHED_STATUSES.join("', '")}') AND letGoAt IS NULL`;
 const LATEST_SWITCH =
   'rowid = (SELECT rowid FROM switches ORDER BY at DESC, rowid DESC LIMIT 1)';
 const OPEN_OR_DOUBTFUL = `endedAt IS NULL OR (endedAt > ? AND (endedAt - startedAt >= ${LONG_SESSION_MS} OR sleeps IS NOT NULL))`;

@@ -26,7 +26,7 @@ export async function readStats(
     : "SELECT total(accumulatedMs) FROM tasks WHERE status != 'deleted'";
 
   const [counts] = await sql.query<Counts>(
-    `SELECT count(*) AS completed, total(accumulatedMs) AS completedMs, (${banked}) AS bankedMs,
+    `SELECT count(*) AS completed, count(firstStartedAt) AS timed, total(accumulatedMs) AS completedMs, (${banked}) AS bankedMs,
        (SELECT count(*) FROM tasks WHERE ${within('firstStartedAt')} AND status != 'deleted') AS started,
        (SELECT count(*) FROM switches WHERE ${within('at')} AND ${LIVE_SWITCH}) AS interruptions,
        EXISTS (SELECT 1 FROM tasks WHERE firstStartedAt < ?1 AND status != 'deleted')

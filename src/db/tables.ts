@@ -74,6 +74,8 @@ export const tasks = table<Task>('tasks', {
   accumulatedMs: 'value',
   source: 'value',
   note: 'value',
+  notedAtMs: 'value',
+  letGoAt: 'value',
   keptAt: 'value',
   dueAnsweredAt: 'value',
   dueCountedFrom: 'value',

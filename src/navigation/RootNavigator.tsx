@@ -8,6 +8,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { useRuntime } from '../hooks/useRuntime';
 import { FixTimeSheet } from '../screens/fixTime/FixTimeSheet';
+import { RemindSheet } from '../screens/remind/RemindSheet';
 import { SwitchSheet } from '../screens/switch/SwitchSheet';
 import { TaskEditSheet } from '../screens/taskEdit/TaskEditSheet';
 import { TaskTimeSheet } from '../screens/taskTime/TaskTimeSheet';
@@ -33,13 +34,18 @@ export function RootNavigator(): ReactNode {
     if (!isReady) return;
     function follow(): void {
       const { destination } = store.getState();
-      if (!destination) return;
+      // An open sheet may hold typing, so the destination waits for it to close.
+      if (!destination || navigation.getRootState()?.index) return;
       store.setState({ destination: null });
       if (navigation.getCurrentRoute()?.name !== destination)
-        navigation.navigate('Tabs', { screen: destination }, { pop: true });
+        navigation.navigate('Tabs', { screen: destination });
     }
     follow();
-    return store.subscribe(follow);
+    const stops = [
+      store.subscribe(follow),
+      navigation.addListener('state', follow),
+    ];
+    return () => stops.forEach((stop) => stop());
   }, [isReady, navigation, store]);
 
   return (
@@ -61,6 +67,7 @@ export function RootNavigator(): ReactNode {
         >
           <Stack.Screen name="Switch" component={SwitchSheet} />
           <Stack.Screen name="TaskEdit" component={TaskEditSheet} />
+          <Stack.Screen name="Remind" component={RemindSheet} />
           <Stack.Screen name="FixTime" component={FixTimeSheet} />
           <Stack.Screen name="TaskTime" component={TaskTimeSheet} />
         </Stack.Group>

@@ -8,7 +8,9 @@ import { Icon } from '../ui/Icon';
 import type { IconName } from '../ui/iconPaths';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { webOnly } from '../ui/webOnly';
 import { useIsShort, useIsWide } from '../ui/windowSize';
+import { DUE_BADGE_ID, DueBadge, useUnansweredCount } from './DueBadge';
 import type { TabRoutes } from './routes';
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
@@ -25,6 +27,7 @@ export function TabBar({
 }: BottomTabBarProps): ReactNode {
   const isWide = useIsWide();
   const isShort = useIsShort();
+  const unanswered = useUnansweredCount();
   const edge = isWide
     ? [styles.top, { paddingTop: insets.top }]
     : [styles.bottom, { paddingBottom: insets.bottom }];
@@ -33,6 +36,7 @@ export function TabBar({
       <View role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name }, index) => {
           const isSelected = index === state.index;
+          const count = name === 'Backlog' ? unanswered : 0;
           const tone = isSelected ? 'accentText' : 'textSecondary';
           return (
             <Touchable
@@ -40,6 +44,10 @@ export function TabBar({
               // VoiceOver does not announce the tab role.
               role={Platform.OS === 'ios' ? 'button' : 'tab'}
               aria-label={name}
+              accessibilityHint={count > 0 ? `${count} unanswered` : undefined}
+              {...webOnly({
+                'aria-describedby': count > 0 ? DUE_BADGE_ID : undefined,
+              })}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
               style={[
@@ -49,11 +57,14 @@ export function TabBar({
                 isWide && isSelected && styles.underlined,
               ]}
             >
-              <Icon
-                name={ICONS[name as keyof TabRoutes]}
-                tone={tone}
-                size={size.iconLarge}
-              />
+              <View>
+                <Icon
+                  name={ICONS[name as keyof TabRoutes]}
+                  tone={tone}
+                  size={size.iconLarge}
+                />
+                {count > 0 && <DueBadge count={count} />}
+              </View>
               <Text variant="tab" tone={tone}>
                 {name}
               </Text>

@@ -15,6 +15,7 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   Switch: undefined;
   TaskEdit: { taskId: string };
+  Remind: { taskId: string };
   FixTime: { sessionId?: string; taskId?: string };
   TaskTime: { taskId: string; day: number };
 };
@@ -43,6 +44,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       },
       Switch: paths.Switch,
       TaskEdit: paths.TaskEdit,
+      Remind: paths.Remind,
       FixTime: paths.FixTime,
       TaskTime: paths.TaskTime,
     },

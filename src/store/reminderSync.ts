@@ -1,16 +1,17 @@
-import type { Instant } from '../domain/model/records';
+import { idOf, type Instant } from '../domain/model/records';
 import {
   planReminders,
-  reminderKind,
-  type Reminder,
-} from '../domain/reminders/reminders';
+  type Overflow,
+  type ReminderPlan,
+} from '../domain/reminders/plan';
+import { reminderKind, type Reminder } from '../domain/reminders/reminders';
 import type { Services } from '../services/types';
 import type { AppStore } from './state';
 
 export interface ReminderReport {
   /** What the system holds now. */
   heldIds: Set<string>;
-  ahead: Reminder[];
+  ahead: ReminderPlan['ahead'];
   hadError: boolean;
 }
 
@@ -22,15 +23,16 @@ export function createReminderSync(
   /** The content that each reminder was scheduled with. */
   const armed = new Map<string, { fireAt: Instant; content: string }>();
 
-  function schedule({
-    kind,
-    task,
-    fireAt,
-    id,
-  }: Reminder): Promise<string | null> {
-    return kind === 'return'
-      ? reminders.scheduleReturn(task.title, fireAt, id, task.note)
-      : reminders.scheduleDue(task.title, fireAt, id);
+  function schedule(reminder: Reminder | Overflow): Promise<string | null> {
+    const { fireAt, id } = reminder;
+    if (reminder.kind === 'more')
+      return reminders.scheduleOverflow(reminder.count, fireAt, id);
+    const { title, note } = reminder.task;
+    return (
+      reminder.kind === 'return'
+        ? reminders.scheduleReturn
+        : reminders.scheduleDue
+    )(title, fireAt, id, note);
   }
 
   return async (isAllowed, isSystemUnknown) => {
@@ -38,14 +40,12 @@ export function createReminderSync(
     if (isSystemUnknown) armed.clear();
     const heldIds = new Set((await reminders.heldIds()).filter(reminderKind));
     const { workspace } = store.getState();
-    const { ahead, passed } = planReminders(workspace, Date.now());
+    const { ahead, passedIds } = planReminders(workspace, Date.now());
     // A fix can move a reminder into the past while the system still has it to come.
-    const delivered = passed.filter(
-      ({ id }) => (armed.get(id)?.fireAt ?? 0) <= Date.now(),
+    const delivered = passedIds.filter(
+      (id) => (armed.get(id)?.fireAt ?? 0) <= Date.now(),
     );
-    const wanted = new Set(
-      isAllowed ? [...ahead, ...delivered].map(({ id }) => id) : [],
-    );
+    const wanted = new Set(isAllowed ? [...ahead.map(idOf), ...delivered] : []);
     let hadError = false;
     function noteError(error: unknown): void {
       log.error('scheduling a reminder', error);
@@ -60,8 +60,13 @@ export function createReminderSync(
     }
 
     for (const reminder of isAllowed ? ahead : []) {
-      const { id, fireAt, task } = reminder;
-      const content = JSON.stringify([fireAt, task.title, task.note]);
+      const { id, fireAt } = reminder;
+      const content = JSON.stringify([
+        fireAt,
+        reminder.kind === 'more'
+          ? reminder.count
+          : [reminder.task.title, reminder.task.note],
+      ]);
       const isArmed = heldIds.has(id) && armed.get(id)?.content === content;
       if (isArmed || fireAt <= Date.now()) continue;
       if (await schedule(reminder).catch(noteError)) {

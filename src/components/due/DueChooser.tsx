@@ -3,12 +3,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import {
   isAhead,
+  nextWholeHour,
   PAST_TIME_MESSAGE,
   quickChoices,
   resolveDue,
   type DueChoice,
 } from '../../domain/due/dueTimes';
-import { HOUR } from '../../domain/time/durations';
 import { useMinute } from '../../hooks/useClock';
 import { useRuntime } from '../../hooks/useRuntime';
 import { formatDateTime, formatDue } from '../../services/clock/dateWords';
@@ -21,7 +21,9 @@ import { Problem } from '../../ui/Problem';
 import { Text } from '../../ui/Text';
 import { useIsCramped } from '../../ui/windowSize';
 import { IS_PICKER_INLINE, TimePicker } from '../timePicker/TimePicker';
+import { ReminderTrouble, useReminderTrouble } from './ReminderTrouble';
 
+export const DUE_PICKER_LABEL = 'Due date and time';
 const PICK_LABEL = 'Pick a time';
 /** The narrowest window with room for that label beside a chosen time. */
 const WIDTH_WITH_LABEL = 390;
@@ -36,10 +38,11 @@ interface Props {
 /** Quick chips and a picker. However a time was set, it shows as one removable chip. */
 export function DueChooser({ due, isStored, onChange }: Props): ReactNode {
   const { limitation } = useRuntime().services.reminders;
+  const trouble = useReminderTrouble();
   const now = useMinute();
   const isCramped = useIsCramped(WIDTH_WITH_LABEL);
   const [isPicking, setPicking] = useState(false);
-  const nextHour = new Date(now + HOUR).setMinutes(0);
+  const nextHour = nextWholeHour(now);
   const dueAt = due && resolveDue(due, now);
   const hasPassed = due !== null && !isAhead(due, now);
 
@@ -114,14 +117,15 @@ export function DueChooser({ due, isStored, onChange }: Props): ReactNode {
       )}
       {isPicking && (
         <TimePicker
-          label="Due date and time"
+          label={DUE_PICKER_LABEL}
           value={dueAt ?? nextHour}
           onPick={(at) => onChange({ at })}
           onClose={() => setPicking(false)}
         />
       )}
       {hasPassed && !isStored && <Problem>{PAST_TIME_MESSAGE}</Problem>}
-      {due && limitation && (
+      {due && <ReminderTrouble />}
+      {due && !trouble && limitation && (
         <Text variant="small" tone="textSecondary">
           {limitation}
         </Text>

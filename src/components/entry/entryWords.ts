@@ -7,3 +7,5 @@ export const ENTRY_WORDS = {
   },
   switch: { name: 'Switch', field: 'What came up?', confirm: 'Park and start' },
 };
+
+export const NOTE_LABEL = 'Where did you leave off? (optional)';

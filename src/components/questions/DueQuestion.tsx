@@ -1,20 +1,24 @@
 import type { ReactNode } from 'react';
 
-import { SNOOZE } from '../../domain/due/dueTimes';
+import { useMinute } from '../../hooks/useClock';
 import { useActions } from '../../hooks/useRuntime';
+import { formatPastTime } from '../../services/clock/dateWords';
 import { REMINDER_WORDS } from '../../services/reminders/notification';
 import { Button } from '../../ui/Button';
 import { QuestionCard, type QuestionProps } from './QuestionCard';
 
 export function DueQuestion({
-  question: { task },
+  question: { task, from },
   stepper,
 }: QuestionProps<'due'>): ReactNode {
-  const { dismissDue, snoozeDue, pickUp } = useActions();
+  const { dismissDue, snoozeDue, finish, pickUp } = useActions();
+  const { title, answers } = REMINDER_WORDS.due;
+  const when = formatPastTime(from, useMinute());
   return (
     <QuestionCard
-      asks={REMINDER_WORDS.due.title}
+      asks={`${title} · ${when}`}
       task={task}
+      detail={task.note}
       corner={
         <>
           {stepper}
@@ -28,12 +32,18 @@ export function DueQuestion({
       }
     >
       <Button
-        label={SNOOZE.label}
+        label={answers.done}
+        aria-label={`${answers.done} ${task.title}`}
+        kind="ghost"
+        onPress={() => finish(task.id)}
+      />
+      <Button
+        label={answers.snooze}
         kind="ghost"
         onPress={() => snoozeDue(task.id)}
       />
       <Button
-        label={REMINDER_WORDS.due.accept}
+        label={answers.accept}
         kind="outline"
         onPress={() => pickUp(task.id)}
       />

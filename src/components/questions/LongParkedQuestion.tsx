@@ -8,7 +8,7 @@ export function LongParkedQuestion({
   question: { task },
   stepper,
 }: QuestionProps<'longParked'>): ReactNode {
-  const { remove, keepParked } = useActions();
+  const { letGo, moveToBacklog, keepParked } = useActions();
   return (
     <QuestionCard
       asks="Still want this?"
@@ -16,7 +16,12 @@ export function LongParkedQuestion({
       detail={task.note}
       corner={stepper}
     >
-      <Button label="Let it go" kind="ghost" onPress={() => remove(task.id)} />
+      <Button label="Let it go" kind="ghost" onPress={() => letGo(task.id)} />
+      <Button
+        label="Move to backlog"
+        kind="ghost"
+        onPress={() => moveToBacklog(task.id)}
+      />
       <Button label="Keep" kind="outline" onPress={() => keepParked(task.id)} />
     </QuestionCard>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useActions } from '../../hooks/useRuntime';
@@ -9,8 +10,9 @@ export function NudgeQuestion({
   question: { task },
   stepper,
 }: QuestionProps<'nudge'>): ReactNode {
+  const navigation = useNavigation();
   const { dismissNudge, pickUp } = useActions();
-  const { title, later, accept } = REMINDER_WORDS.return;
+  const { title, answers } = REMINDER_WORDS.return;
   return (
     <QuestionCard
       asks={title}
@@ -19,9 +21,14 @@ export function NudgeQuestion({
       opensEdit
       corner={stepper}
     >
-      <Button label={later} kind="ghost" onPress={dismissNudge} />
+      <Button label={answers.later} kind="ghost" onPress={dismissNudge} />
       <Button
-        label={accept}
+        label="Remind me…"
+        kind="ghost"
+        onPress={() => navigation.navigate('Remind', { taskId: task.id })}
+      />
+      <Button
+        label={answers.accept}
         kind="outline"
         shortcut="B"
         onPress={() => pickUp(task.id)}

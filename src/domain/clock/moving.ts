@@ -88,6 +88,7 @@ export async function moveRecords(
     completedAt: moveIfSet(move, task.completedAt),
     parkedAt: moveIfSet(move, task.parkedAt),
     keptAt: moveIfSet(move, task.keptAt),
+    letGoAt: moveIfSet(move, task.letGoAt),
   }));
   return {
     tasks: withTotals(tasks, overlay(await past.sessionsOf(taskIds), sessions)),

@@ -32,9 +32,9 @@ function parse(text: string): unknown {
   }
 }
 
-function bringUpToDate(file: unknown): void {
+function bringUpToDate(file: unknown, now: Instant): void {
   const format = (file as { format?: unknown } | null)?.format;
-  if (format === 1) return upgradeFormat1(file as Record<string, unknown>);
+  if (format === 1) return upgradeFormat1(file as Record<string, unknown>, now);
   if (format === COPY_FORMAT) return;
   throw new Refusal(
     typeof format === 'number' && format > COPY_FORMAT
@@ -61,7 +61,7 @@ function latestInstant({ tasks, sessions }: Records): Instant {
 /** Checks the whole file, and throws a `Refusal` that names the first fault. */
 export function readCopy(bytes: ArrayBuffer, now: Instant): MendedCopy {
   const file = parse(decode(bytes));
-  bringUpToDate(file);
+  bringUpToDate(file, now);
 
   const { data: records, error } = copySchema.safeParse(file);
   const issue = error?.issues[0];

@@ -11,6 +11,8 @@ function taskFault(task: Task, sessionMs: number): string | null {
     return 'has a completedAt but is not done';
   if (task.status === 'parked' && task.parkedAt === null)
     return 'is parked but has no parkedAt';
+  if (task.letGoAt !== null && isCurrent(task))
+    return 'is both current and let go';
   if (task.accumulatedMs !== sessionMs)
     return 'has an accumulatedMs that is not the sum of its sessions';
   return null;

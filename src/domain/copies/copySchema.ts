@@ -38,6 +38,10 @@ const instant = z.pipe(
   z.transform((text) => Date.parse(text)),
 );
 
+const length = z
+  .int('should be a whole number')
+  .check(z.nonnegative('should not be negative'));
+
 const orNull = <Value>(schema: z.ZodMiniType<Value>) =>
   z._default(z.nullable(schema), null);
 
@@ -78,9 +82,9 @@ export const copySchema: z.ZodMiniType<Records> = z.object({
     parkedAt: orNull(instant),
     dueAt: orNull(instant),
     dueNotificationId: dropped,
-    accumulatedMs: z
-      .int('should be a whole number')
-      .check(z.nonnegative('should not be negative')),
+    accumulatedMs: length,
+    notedAtMs: z._default(length, 0),
+    letGoAt: orNull(instant),
     source: oneOf(TASK_SOURCES),
     note: orNull(
       userText(checkNote, `should be at most ${NOTE_LIMIT} characters`),

@@ -34,7 +34,8 @@ function toFileRecord(record: object): object {
     if (
       value === null ||
       name.endsWith('NotificationId') ||
-      (value === false && name.endsWith('Notified'))
+      (value === false && name.endsWith('Notified')) ||
+      (value === 0 && name === 'notedAtMs')
     )
       continue;
     if (Array.isArray(value)) fields[name] = value.map(toFileRecord);

@@ -55,3 +55,7 @@ export function quickChoices(now: Instant): QuickChoice[] {
     },
   ].filter(({ due }) => isAhead(due, now));
 }
+
+/** Where a picker starts. */
+export const nextWholeHour = (now: Instant): Instant =>
+  new Date(now + HOUR).setMinutes(0, 0, 0);

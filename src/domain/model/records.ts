@@ -1,7 +1,7 @@
 /** Milliseconds since the Unix epoch, so no time zone can move it. */
 export type Instant = number;
 
-/** A task with one of these is in the workspace. */
+/** A task with one of these is in the workspace, unless it was let go. */
 export const UNFINISHED_STATUSES = [
   'backlog',
   'active',
@@ -38,6 +38,10 @@ export interface Task {
   source: (typeof TASK_SOURCES)[number];
   /** Where the user left off. */
   note: string | null;
+  /** Its `accumulatedMs` when the note was last written or kept. */
+  notedAtMs: number;
+  /** It has left the lists, neither finished nor deleted. Its time stays in Stats. */
+  letGoAt: Instant | null;
   /** When "Still want this?" was last answered with Keep. */
   keptAt: Instant | null;
   /** An answer counts only if it came at or after `dueAt`, which one given under a fast clock did not. */
@@ -156,6 +160,8 @@ export function newTask(
     ...NO_DUE_TIME,
     accumulatedMs: 0,
     note: null,
+    notedAtMs: 0,
+    letGoAt: null,
     keptAt: null,
   };
 }

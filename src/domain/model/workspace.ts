@@ -128,7 +128,7 @@ function updateList(
   if (relevant.length === 0) return list;
   for (const task of relevant) byId.set(task.id, task);
   return [...byId.values()]
-    .filter((task) => task.status === status)
+    .filter((task) => task.status === status && task.letGoAt === null)
     .sort(order);
 }
 

@@ -6,7 +6,7 @@ import {
   openNudge,
   type Reminder,
 } from '../reminders/reminders';
-import { longParkedFrom } from '../tasks/editing';
+import { longParkedFrom } from '../tasks/waiting';
 
 interface Asking {
   key: string;

@@ -9,9 +9,6 @@ import type { Rule } from '../model/rule';
 import type { Workspace } from '../model/workspace';
 import { SECOND } from '../time/durations';
 
-/** iOS keeps 64 pending notifications. This leaves the nudge room. */
-const MOST_DUE_REMINDERS = 60;
-
 export interface Reminder {
   /** Follows from the stored records, so scheduling again replaces and never doubles. */
   id: string;
@@ -21,10 +18,11 @@ export interface Reminder {
   wasNotified: boolean;
 }
 
-const KINDS = ['return', 'due'] as const;
+const KINDS = ['return', 'due', 'more'] as const;
+export type ReminderKind = (typeof KINDS)[number];
 
 /** Undefined for a notification that is not a reminder. */
-export function reminderKind(id: string): Reminder['kind'] | undefined {
+export function reminderKind(id: string): ReminderKind | undefined {
   return KINDS.find((kind) => id.startsWith(`${kind}.`));
 }
 
@@ -77,7 +75,16 @@ export function dismissNudge({ lastSwitch }: Workspace): Change | null {
     : null;
 }
 
-export function dueReminder(task: Task): Reminder | null {
+export function dismissNudgeFor(
+  workspace: Workspace,
+  taskId: string,
+): Change | null {
+  return workspace.lastSwitch?.fromTaskId === taskId
+    ? dismissNudge(workspace)
+    : null;
+}
+
+function dueReminder(task: Task): Reminder | null {
   return task.dueAt === null
     ? null
     : {
@@ -90,36 +97,16 @@ export function dueReminder(task: Task): Reminder | null {
 }
 
 /** Unanswered due reminders, soonest first. */
-export function openDueReminders({ backlog, settings }: Workspace): Reminder[] {
+export function openDueReminders({
+  backlog,
+  parked,
+  settings,
+}: Workspace): Reminder[] {
   if (!settings.dueRemindersOn) return [];
-  return backlog
-    .filter((task) => !isDueAnswered(task))
-    .flatMap((task) => dueReminder(task) ?? []);
-}
-
-export interface ReminderPlan {
-  /** To be scheduled. */
-  ahead: Reminder[];
-  /** Never sent now, but left in the notification centre if they are there. */
-  passed: Reminder[];
-}
-
-export function planReminders(
-  workspace: Workspace,
-  now: Instant,
-): ReminderPlan {
-  const nudge = openNudge(workspace);
-  const nudges = nudge ? [nudge] : [];
-  const due = openDueReminders(workspace);
-  const isAhead = ({ fireAt, wasNotified }: Reminder) =>
-    fireAt > now && !wasNotified;
-  return {
-    ahead: [
-      ...nudges.filter(isAhead),
-      ...due.filter(isAhead).slice(0, MOST_DUE_REMINDERS),
-    ],
-    passed: [...nudges, ...due].filter((reminder) => !isAhead(reminder)),
-  };
+  return [...backlog, ...parked]
+    .filter((task) => task.dueAt !== null && !isDueAnswered(task))
+    .flatMap((task) => dueReminder(task) ?? [])
+    .sort((a, b) => a.fireAt - b.fireAt);
 }
 
 /** Stores on each record the id of the notification that the system holds for it. */
@@ -127,12 +114,14 @@ export function recordNotificationIds(heldIds: ReadonlySet<string>): Rule {
   const held = (reminder: Reminder | null) =>
     reminder && heldIds.has(reminder.id) ? reminder.id : null;
   return (workspace) => {
-    const tasks = workspace.backlog.flatMap((task) => {
-      const dueNotificationId = held(dueReminder(task));
-      return dueNotificationId === task.dueNotificationId
-        ? []
-        : { ...task, dueNotificationId };
-    });
+    const tasks = [...workspace.backlog, ...workspace.parked].flatMap(
+      (task) => {
+        const dueNotificationId = held(dueReminder(task));
+        return dueNotificationId === task.dueNotificationId
+          ? []
+          : { ...task, dueNotificationId };
+      },
+    );
     const { lastSwitch } = workspace;
     const returnNotificationId = held(openNudge(workspace));
     const switches =
@@ -144,13 +133,9 @@ export function recordNotificationIds(heldIds: ReadonlySet<string>): Rule {
 }
 
 /** Until a reminder has been called for, their being off is not worth a banner. */
-export function needsReminders({
-  lastSwitch,
-  backlog,
-  settings,
-}: Workspace): boolean {
+export function needsReminders(workspace: Workspace): boolean {
   return (
-    (settings.returnRemindersOn && lastSwitch !== null) ||
-    (settings.dueRemindersOn && backlog.some((task) => task.dueAt !== null))
+    (workspace.settings.returnRemindersOn && workspace.lastSwitch !== null) ||
+    openDueReminders(workspace).length > 0
   );
 }

@@ -11,6 +11,8 @@ export type Span = Pick<Session, 'startedAt' | 'endedAt'>;
 export interface Counts {
   started: number;
   completed: number;
+  /** Of those, the ones that were ever started, and not just ticked off. */
+  timed: number;
   /** The time of the tasks completed. */
   completedMs: number;
   interruptions: number;
@@ -107,7 +109,8 @@ export function summarise(
   spans: Span[],
   now: Instant,
 ): Stats {
-  const { started, completed, completedMs, interruptions, bankedMs } = counts;
+  const { started, completed, timed, completedMs, interruptions, bankedMs } =
+    counts;
   const [from, to] = periodBounds(period, now);
   const open = spans.filter(({ endedAt }) => endedAt === null);
   const focusMs =
@@ -125,11 +128,9 @@ export function summarise(
     focusMs,
     completed,
     interruptions,
-    averageMs: completed > 0 ? Math.floor(completedMs / completed) : null,
+    averageMs: timed > 0 ? Math.floor(completedMs / timed) : null,
     completionPercent:
-      started > 0
-        ? Math.min(100, Math.floor((completed * 100) / started))
-        : null,
+      started > 0 ? Math.min(100, Math.floor((timed * 100) / started)) : null,
     chart:
       period === 'today' ? runningTotal(spans, now) : dailyTotals(spans, now),
   };

@@ -13,13 +13,13 @@ import {
 } from '../model/records';
 import type { Rule } from '../model/rule';
 import { findTask } from '../model/workspace';
-import { DAY } from '../time/durations';
-import { checkTitle, requireTitle } from '../titles/titles';
-
-const LONG_PARKED_MS = 7 * DAY;
+import { dismissNudgeFor } from '../reminders/reminders';
+import { elapsedMs } from '../timer/timing';
+import { checkTitle, requireNote, requireTitle } from '../titles/titles';
 
 export interface TaskEdit {
   title?: string;
+  note?: string;
   /** Null clears the due time. Left out, it stays exactly, even if it has passed. */
   due?: DueChoice | null;
 }
@@ -33,7 +33,7 @@ export function canSave(
   return checkTitle(title).isValid && (!due || isAhead(due, now));
 }
 
-function updateTask(
+export function updateTask(
   taskId: string,
   update: (task: Task, now: Instant) => Task,
 ): Rule {
@@ -43,7 +43,7 @@ function updateTask(
   };
 }
 
-function withDue(task: Task, due: DueChoice | null, now: Instant): Task {
+export function withDue(task: Task, due: DueChoice | null, now: Instant): Task {
   return {
     ...task,
     ...NO_DUE_TIME,
@@ -60,11 +60,21 @@ export function addToBacklog(title: string, due: DueChoice | null): Rule {
   });
 }
 
-export function editTask(taskId: string, { title, due }: TaskEdit): Rule {
-  return updateTask(taskId, (task, now) => {
-    const renamed = { ...task, title: requireTitle(title ?? task.title) };
-    return due === undefined ? renamed : withDue(renamed, due, now);
-  });
+export function editTask(taskId: string, { title, note, due }: TaskEdit): Rule {
+  return (workspace, { now }) => {
+    let task = findTask(workspace, taskId);
+    if (!task) return null;
+    const timedMs =
+      task === workspace.current
+        ? elapsedMs(workspace, now)
+        : task.accumulatedMs;
+    if (title !== undefined) task = { ...task, title: requireTitle(title) };
+    if (note !== undefined)
+      task = { ...task, note: requireNote(note), notedAtMs: timedMs };
+    if (due !== undefined) task = withDue(task, due, now);
+    // A time for it answers its nudge.
+    return { tasks: [task], ...(due && dismissNudgeFor(workspace, taskId)) };
+  };
 }
 
 export function dismissDue(taskId: string): Rule {
@@ -76,14 +86,6 @@ export function snoozeDue(taskId: string): Rule {
     ...withDue(task, SNOOZE.due, now),
     dueSnoozedFrom: task.dueSnoozedFrom ?? task.dueAt,
   }));
-}
-
-export function longParkedFrom(task: Task): Instant {
-  return (task.keptAt ?? task.parkedAt ?? Infinity) + LONG_PARKED_MS;
-}
-
-export function keepParked(taskId: string): Rule {
-  return updateTask(taskId, (task, now) => ({ ...task, keptAt: now }));
 }
 
 export function setToggle(toggle: Toggle, isOn: boolean): Rule {

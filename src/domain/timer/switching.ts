@@ -2,7 +2,10 @@ import type { Change } from '../model/change';
 import { newTask, type Task } from '../model/records';
 import type { Rule, RuleContext } from '../model/rule';
 import { findTask, unfinishedTasks, type Workspace } from '../model/workspace';
-import { dismissNudge } from '../reminders/reminders';
+import { dismissNudge, openNudge } from '../reminders/reminders';
+import { standingNote } from '../tasks/notes';
+import { asParked } from '../tasks/waiting';
+import { HOUR } from '../time/durations';
 import { requireNote, requireTitle, titleKey } from '../titles/titles';
 import { startTiming, stopTiming } from './timing';
 
@@ -36,20 +39,36 @@ export function pickUp(taskId: string, note?: string): Rule {
   };
 }
 
-/** `note` is for the task being parked. Without one, that task keeps the note it has. */
-function makeCurrent(
+/** Leaving a task that has been paused this long is no interruption. */
+const LONG_PAUSE_MS = HOUR;
+
+async function isLongPaused(
+  task: Task,
+  { now, past }: RuleContext,
+): Promise<boolean> {
+  if (task.status !== 'paused') return false;
+  const pausedAt = (await past.sessionsOf([task.id])).reduce(
+    (latest, { endedAt }) => Math.max(latest, endedAt ?? 0),
+    task.createdAt,
+  );
+  return now - pausedAt >= LONG_PAUSE_MS;
+}
+
+/** `note` is for the task being parked. Without one, that task keeps a note that still stands. */
+async function makeCurrent(
   next: Task,
   note: string | undefined,
   workspace: Workspace,
   context: RuleContext,
-): Change | null {
+): Promise<Change | null> {
   const { current, session, parked, settings } = workspace;
   const { now, newId } = context;
   if (next.id === current?.id) return null;
 
   const isResume = next.status === 'parked';
   const started = startTiming(next, context);
-  const returned = isResume ? { taskId: next.id, at: now } : undefined;
+  const returned =
+    next.firstStartedAt === null ? undefined : { taskId: next.id, at: now };
   if (!current)
     return { tasks: [started.task], sessions: started.sessions, returned };
 
@@ -59,18 +78,22 @@ function makeCurrent(
     isResume ? 'resume_other' : 'switch',
     now,
   );
-  const isGoingBack = next.id === parked[0]?.id;
-  return {
-    tasks: [
-      {
-        ...stopped.task,
-        status: 'parked',
-        parkedAt: now,
-        note: note === undefined ? current.note : requireNote(note),
-      },
-      started.task,
-    ],
+  const left: Task = {
+    ...asParked(stopped.task, now),
+    note: note === undefined ? standingNote(workspace, now) : requireNote(note),
+    notedAtMs: stopped.task.accumulatedMs,
+  };
+  const change = {
+    tasks: [left, started.task],
     sessions: [...stopped.sessions, ...started.sessions],
+    returned,
+  };
+  if (await isLongPaused(current, context)) return change;
+
+  const isGoingBack =
+    next.id === parked[0]?.id || next.id === openNudge(workspace)?.task.id;
+  return {
+    ...change,
     switches: [
       // Only the latest parked task is nudged.
       ...(dismissNudge(workspace)?.switches ?? []),
@@ -85,6 +108,5 @@ function makeCurrent(
         nudgeNotified: false,
       },
     ],
-    returned,
   };
 }

@@ -7,6 +7,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useReminderTrouble } from '../../components/due/ReminderTrouble';
 import { idOf, type Task } from '../../domain/model/records';
 import { useStoreState } from '../../hooks/useRuntime';
 import { layout } from '../../theme/layout';
@@ -16,8 +17,7 @@ import { VirtualList } from '../../ui/VirtualList';
 import type { ListHandle } from '../../ui/VirtualList.types';
 import { BacklogRow } from './BacklogRow';
 
-const sectionOf = (task?: Task) =>
-  task && (task.dueAt === null ? 'Whenever' : 'With a reminder');
+const isDated = (task?: Task) => task && task.dueAt !== null;
 
 export function BacklogList(): ReactNode {
   const isReady = useStoreState(({ phase }) => phase.name === 'ready');
@@ -28,11 +28,14 @@ export function BacklogList(): ReactNode {
     () =>
       new Set(
         backlog.filter(
-          (task, index) => sectionOf(task) !== sectionOf(backlog[index - 1]),
+          (task, index) => isDated(task) !== isDated(backlog[index - 1]),
         ),
       ),
     [backlog],
   );
+
+  const datedLabel = useReminderTrouble() ? 'With a time' : 'With a reminder';
+  const sectionOf = (task: Task) => (isDated(task) ? datedLabel : 'Whenever');
 
   const list = useRef<ListHandle>(null);
   const showLit = useEffectEvent(

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DueLabel, useDueWords } from '../../components/DueLabel';
 import { TaskSummary } from '../../components/TaskSummary';
 import type { Task } from '../../domain/model/records';
+import { formatDuration } from '../../domain/time/durations';
 import { useActions } from '../../hooks/useRuntime';
 import { color } from '../../theme/color';
 import { layout } from '../../theme/layout';
@@ -12,6 +13,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FOCUS_ROW } from '../../ui/focusMarks';
 import { SectionLabel } from '../../ui/SectionLabel';
+import { Text } from '../../ui/Text';
 import { useTextScale } from '../../ui/useTextScale';
 import { useIsCramped } from '../../ui/windowSize';
 import { SwipeActions } from './SwipeActions';
@@ -28,11 +30,11 @@ export const BacklogRow = memo(function BacklogRow({
   section,
   isLit,
 }: Props) {
-  const { pickUp, remove } = useActions();
+  const { pickUp, finish, remove } = useActions();
   const { id, title } = task;
   const due = useDueWords(task.dueAt);
   const hasRoomForWords = !useIsCramped(size.dialog);
-  const flexBasis = size.rowText * useTextScale();
+  const flexBasis = size.target + size.rowText * useTextScale();
 
   return (
     <View {...FOCUS_ROW} style={styles.slot}>
@@ -42,13 +44,33 @@ export const BacklogRow = memo(function BacklogRow({
         onSwipeLeft={() => remove(id)}
       >
         <Card isLit={isLit} style={[layout.wrappingRow, styles.card]}>
-          <TaskSummary
-            task={task}
-            spokenDetails={due?.words}
-            style={[layout.grow, { flexBasis }]}
+          <View
+            style={[layout.row, layout.grow, styles.actions, { flexBasis }]}
           >
-            {due && <DueLabel {...due} />}
-          </TaskSummary>
+            <Button
+              aria-label={`Done ${title}`}
+              icon="untick"
+              kind="ghost"
+              onPress={() => finish(id)}
+            />
+            <TaskSummary
+              task={task}
+              spokenDetails={due?.words}
+              style={layout.fill}
+            >
+              {due && <DueLabel {...due} />}
+              {task.accumulatedMs > 0 && (
+                <Text variant="small" tone="textSecondary">
+                  {formatDuration(task.accumulatedMs)} so far
+                </Text>
+              )}
+              {task.note && (
+                <Text variant="small" isUserText>
+                  {task.note}
+                </Text>
+              )}
+            </TaskSummary>
+          </View>
           <View style={[layout.row, layout.rowEnd, styles.actions]}>
             <Button
               aria-label={`Start now ${title}`}
@@ -77,7 +99,7 @@ const styles = StyleSheet.create({
   card: {
     gap: 0,
     paddingVertical: space.sm,
-    paddingRight: space.xs,
+    paddingHorizontal: space.xs,
     backgroundColor: color.groundRaised,
   },
   actions: { gap: 0 },

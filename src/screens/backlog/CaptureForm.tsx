@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { DueChooser } from '../../components/due/DueChooser';
+import { ReminderTrouble } from '../../components/due/ReminderTrouble';
 import { TitleField } from '../../components/entry/TitleField';
+import { useStoreState } from '../../hooks/useRuntime';
 import { layout } from '../../theme/layout';
 import { size, space } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
@@ -11,6 +13,9 @@ import { useCapture } from './useCapture';
 
 export function CaptureForm(): ReactNode {
   const { text, check, due, addedCount, setText, setDue, add } = useCapture();
+  const hasDated = useStoreState(
+    ({ workspace }) => (workspace.backlog[0]?.dueAt ?? null) !== null,
+  );
   // On a phone, a keyboard that came up unasked would hide the list.
   const takesFocus = useIsWide() && Platform.OS === 'web';
 
@@ -40,6 +45,7 @@ export function CaptureForm(): ReactNode {
       {(text || due) && (
         <DueChooser key={addedCount} due={due} onChange={setDue} />
       )}
+      {!due && hasDated && <ReminderTrouble />}
     </ScrollView>
   );
 }

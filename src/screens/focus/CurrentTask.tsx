@@ -10,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { FOCUS_LANDING } from '../../ui/focusMarks';
 import { Text } from '../../ui/Text';
 import { useIsCramped, useIsShort } from '../../ui/windowSize';
+import { NextReminder } from './NextReminder';
 import { Timer } from './Timer';
 
 /** Short of room, a longer title shows whole only in Task edit. */
@@ -67,6 +68,7 @@ export function CurrentTask({
         isPaused={isPaused}
         layoutKey={`${room} ${task.title} ${task.note}`}
       />
+      <NextReminder />
       <Button
         label="Switch"
         icon="switch"

@@ -6,7 +6,7 @@ import { needsReminders } from '../../domain/reminders/reminders';
 import { useStoreState } from '../../hooks/useRuntime';
 import type { StoreState } from '../../store/state';
 import { radius } from '../../theme/metrics';
-import { Button } from '../../ui/Button';
+import { Button, CompactButtons } from '../../ui/Button';
 
 function showsRemindersBanner({
   remindersBlocked,
@@ -19,13 +19,15 @@ export function RemindersBanner(): ReactNode {
   const navigation = useNavigation();
   if (!useStoreState(showsRemindersBanner)) return null;
   return (
-    <Button
-      label="Reminders are off"
-      accessibilityHint="Opens Settings"
-      icon="bellOff"
-      style={styles.banner}
-      onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
-    />
+    <CompactButtons value>
+      <Button
+        label="Reminders are off"
+        accessibilityHint="Opens Settings"
+        icon="bellOff"
+        style={styles.banner}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
+      />
+    </CompactButtons>
   );
 }
 

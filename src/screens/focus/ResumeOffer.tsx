@@ -2,8 +2,6 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Task } from '../../domain/model/records';
-import { nudgedTask } from '../../domain/questions/questions';
-import { useQuestions } from '../../hooks/useQuestions';
 import { useActions } from '../../hooks/useRuntime';
 import { REMINDER_WORDS } from '../../services/reminders/notification';
 import { layout } from '../../theme/layout';
@@ -16,43 +14,37 @@ import { ParkedSummary } from './ParkedSummary';
 
 /** After Done, the task that was parked last. */
 export function ResumeOffer({ task }: { task: Task }): ReactNode {
-  const isNudged = nudgedTask(useQuestions()) === task;
-  const { pickUp, declineOffer, dismissNudge } = useActions();
+  const { title, answers } = REMINDER_WORDS.return;
+  const { pickUp, declineOffer, dropOffer } = useActions();
   const resume = useRef<View>(null);
   useEffect(() => resume.current?.focus(), []);
 
   // Typing means a new task. Dropping the offer gives the field focus in time for this very key.
   useKeyDown(
     ({ key, ctrlKey, metaKey }) =>
-      /^\S$/u.test(key) && !ctrlKey && !metaKey && declineOffer(),
+      /^\S$/u.test(key) && !ctrlKey && !metaKey && dropOffer(),
   );
-
-  function decline(): void {
-    declineOffer();
-    if (isNudged) void dismissNudge();
-  }
 
   return (
     <Card isLit style={[layout.stack, styles.offer]}>
       <View>
         <Text variant="small" tone="running">
-          {isNudged ? REMINDER_WORDS.return.title : 'Pick this back up?'}
+          {title}
         </Text>
         <ParkedSummary task={task} />
       </View>
       <Button
         ref={resume}
-        label="Resume"
-        aria-label={`Resume ${task.title}`}
+        label={answers.accept}
         icon="play"
         kind="primary"
         size="large"
         onPress={() => pickUp(task.id)}
       />
       <Button
-        label={REMINDER_WORDS.return.later}
+        label={answers.later}
         kind="ghost"
-        onPress={decline}
+        onPress={() => declineOffer(task.id)}
       />
     </Card>
   );

@@ -12,6 +12,7 @@ import { layout } from '../../theme/layout';
 import { size, space } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
 import { useIsCramped } from '../../ui/windowSize';
+import { NextReminder } from './NextReminder';
 
 /** `isSecondary`: a parked task is on offer above it, and has the focus. */
 export function StartForm({
@@ -25,7 +26,7 @@ export function StartForm({
   const isUnseen = !isReady && hadCurrentTask;
   const workspace = useStoreState((state) => state.workspace);
   const history = useStoreState((state) => state.history);
-  const { declineOffer } = useActions();
+  const { dropOffer } = useActions();
   const now = useMinute();
   const whenEmpty = useMemo(
     () => nextThings(workspace, history.titles, now),
@@ -36,7 +37,7 @@ export function StartForm({
   // On a phone, the offer would keep the suggestions behind the keyboard.
   function onChange(value: string): void {
     field.onChange(value);
-    if (isSecondary) declineOffer();
+    if (isSecondary) dropOffer();
   }
 
   const isCramped = useIsCramped();
@@ -67,6 +68,7 @@ export function StartForm({
         disabled={!isValid}
         onPress={start}
       />
+      {!field.value && <NextReminder />}
       <SuggestionList {...list} emptyLabel="Or pick one" />
     </View>
   );

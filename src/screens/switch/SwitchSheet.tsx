@@ -1,12 +1,13 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { ENTRY_WORDS } from '../../components/entry/entryWords';
+import { ENTRY_WORDS, NOTE_LABEL } from '../../components/entry/entryWords';
 import { SuggestionList } from '../../components/entry/SuggestionList';
 import { TitleField } from '../../components/entry/TitleField';
 import { useTaskEntry } from '../../components/entry/useTaskEntry';
 import { WillWait } from '../../components/entry/WillWait';
 import { Sheet } from '../../components/Sheet';
 import type { Task } from '../../domain/model/records';
+import { standingNote } from '../../domain/tasks/notes';
 import { backlogPicks } from '../../domain/titles/suggestions';
 import { checkNote } from '../../domain/titles/titles';
 import { useDraft, useStoreState } from '../../hooks/useRuntime';
@@ -22,17 +23,21 @@ function SwitchForm({
   leaving: Task;
   close: () => void;
 }): ReactNode {
-  const backlog = useStoreState(({ workspace }) => workspace.backlog);
+  const backlog = useStoreState((state) => state.workspace.backlog);
   const whenEmpty = useMemo(() => backlogPicks(backlog), [backlog]);
   const [noteDraft, setNoteDraft] = useDraft('note');
+  const workspace = useStoreState((state) => state.workspace);
+  const [standing] = useState(() => standingNote(workspace, Date.now()));
   const about = `${leaving.id} ${leaving.accumulatedMs}`;
-  const note =
-    noteDraft?.about === about ? noteDraft.text : (leaving.note ?? '');
+  const note = noteDraft?.about === about ? noteDraft.text : (standing ?? '');
   const { field, list, text, isValid, start, saveForLater } = useTaskEntry({
     whenEmpty,
     keepsOffering: true,
     note,
-    onDone: close,
+    onDone() {
+      setNoteDraft(null);
+      close();
+    },
   });
   const noteCheck = checkNote(note);
   const hasMore = backlog.length > whenEmpty.length;
@@ -72,7 +77,7 @@ function SwitchForm({
       {areMatchesFirst && suggestions}
       <WillWait title={leaving.title} typed={text} />
       <TitleField
-        label="Where did you leave off? (optional)"
+        label={NOTE_LABEL}
         value={note}
         check={noteCheck}
         onChange={(typed) => setNoteDraft({ about, text: typed })}
@@ -97,5 +102,7 @@ function SwitchForm({
 
 export function SwitchSheet(): ReactNode {
   const [leaving, close] = useSheetTask(({ current }) => current);
-  return leaving && <SwitchForm leaving={leaving} close={close} />;
+  return (
+    leaving && <SwitchForm key={leaving.id} leaving={leaving} close={close} />
+  );
 }

@@ -3,13 +3,15 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DueChooser } from '../../components/due/DueChooser';
+import { NOTE_LABEL } from '../../components/entry/entryWords';
 import { TitleField } from '../../components/entry/TitleField';
 import { Sheet } from '../../components/Sheet';
 import type { DueChoice } from '../../domain/due/dueTimes';
-import type { Task } from '../../domain/model/records';
+import { isCurrent, type Task } from '../../domain/model/records';
 import { findTask } from '../../domain/model/workspace';
 import { canSave } from '../../domain/tasks/editing';
-import { checkTitle } from '../../domain/titles/titles';
+import { shownDueAt } from '../../domain/tasks/waiting';
+import { checkNote, checkTitle } from '../../domain/titles/titles';
 import { useActions } from '../../hooks/useRuntime';
 import { useSheetTask } from '../../hooks/useSheetTask';
 import { layout } from '../../theme/layout';
@@ -22,29 +24,30 @@ function TaskEditForm({
   task: Task;
   close: () => void;
 }): ReactNode {
-  const { edit, finish, remove } = useActions();
+  const { edit, finish, remove, moveToBacklog } = useActions();
   const [title, setTitle] = useState(task.title);
-  const [newDue, setNewDue] = useState<DueChoice | null>();
-  const isInBacklog = task.status === 'backlog';
-  const storedDue = task.dueAt === null ? null : { at: task.dueAt };
-  const { isValid } = checkTitle(title);
+  const [note, setNote] = useState<string>();
+  const [due, setDue] = useState<DueChoice | null>();
+  const dueAt = shownDueAt(task);
+  const storedDue = dueAt === null ? null : { at: dueAt };
+  const noteCheck = checkNote(note ?? task.note ?? '');
+  const isValid = checkTitle(title).isValid && noteCheck.isValid;
+  const hasUnsaved =
+    title !== task.title || note !== undefined || due !== undefined;
 
-  async function save(typed: string): Promise<void> {
-    if (!canSave(typed, newDue, Date.now())) return;
-    if (await edit(task.id, { title: typed, due: newDue })) close();
+  async function store(typed = title): Promise<boolean> {
+    return (
+      canSave(typed, due, Date.now()) &&
+      noteCheck.isValid &&
+      edit(task.id, { title: typed, note, due })
+    );
   }
-
-  async function markDone(): Promise<void> {
-    const isRenamed = isValid && title !== task.title;
-    if (!isRenamed || (await edit(task.id, { title }))) await finish(task.id);
-  }
+  const save = async (typed?: string) => (await store(typed)) && close();
+  const andThen = (act: (taskId: string) => Promise<boolean>) => async () =>
+    (!hasUnsaved || (await store())) && (await act(task.id)) && close();
 
   return (
-    <Sheet
-      name="Edit task"
-      hasUnsaved={title !== task.title || newDue !== undefined}
-      onClose={close}
-    >
+    <Sheet name="Edit task" hasUnsaved={hasUnsaved} onClose={close}>
       <TitleField
         label="Title"
         value={title}
@@ -52,11 +55,20 @@ function TaskEditForm({
         onSubmit={save}
         focusOn
       />
-      {isInBacklog && (
+      {!isCurrent(task) && (
         <DueChooser
-          due={newDue === undefined ? storedDue : newDue}
-          isStored={newDue === undefined}
-          onChange={setNewDue}
+          due={due === undefined ? storedDue : due}
+          isStored={due === undefined}
+          onChange={setDue}
+        />
+      )}
+      {(task.firstStartedAt !== null || task.note) && (
+        <TitleField
+          label={NOTE_LABEL}
+          value={note ?? task.note ?? ''}
+          check={noteCheck}
+          onChange={setNote}
+          onSubmit={() => save()}
         />
       )}
       <Button
@@ -67,13 +79,20 @@ function TaskEditForm({
         onPress={() => save(title)}
       />
       <View style={layout.wrappingRow}>
-        {!isInBacklog && (
+        <Button
+          label="Done"
+          aria-label={`Done ${task.title}`}
+          icon="done"
+          iconTone="running"
+          style={layout.share}
+          onPress={andThen(finish)}
+        />
+        {task.status === 'parked' && (
           <Button
-            label="Mark done"
-            icon="done"
-            iconTone="running"
+            label="Move to backlog"
+            icon="backlog"
             style={layout.share}
-            onPress={markDone}
+            onPress={andThen(moveToBacklog)}
           />
         )}
         <Button

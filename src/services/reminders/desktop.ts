@@ -18,14 +18,13 @@ export function createDesktopReminders(basics: Basics): Reminders {
     basics,
     async (notice, answer) => {
       const { id, title, kind } = notice;
-      const { accept, later } = REMINDER_WORDS[kind];
       awaitingAnswer.set(id, answer);
       await invoke('show_notice', {
         notice: {
           id,
           title,
           body: bodyWithNote(notice),
-          buttons: Object.entries({ accept, later }),
+          buttons: Object.entries(REMINDER_WORDS[kind].answers),
         },
       });
       return () => {

@@ -1,16 +1,34 @@
+import { SNOOZE } from '../../domain/due/dueTimes';
 import type { Instant } from '../../domain/model/records';
-import type { Reminder } from '../../domain/reminders/reminders';
-import type { Reminders } from './types';
+import type { ReminderKind } from '../../domain/reminders/reminders';
+import type { Answer, Reminders } from './types';
 
+/** Each kind's title, and its buttons in order. Android shows at most three. */
 export const REMINDER_WORDS = {
-  return: { title: 'Go back to this?', accept: 'Go back', later: 'Later' },
-  due: { title: 'Ready for this?', accept: 'Start now', later: 'Later' },
+  return: {
+    title: 'Go back to this?',
+    answers: { accept: 'Go back', later: 'Later' },
+  },
+  due: {
+    title: 'Ready for this?',
+    answers: { done: 'Done', snooze: SNOOZE.label, accept: 'Start now' },
+  },
+  more: { title: 'More is waiting', answers: {} },
 } as const;
+
+/** Anything but one of our buttons is a tap on the notification itself. */
+export function answerOf(action: string): Answer {
+  return (
+    (['accept', 'later', 'done', 'snooze'] as const).find(
+      (answer) => answer === action,
+    ) ?? 'open'
+  );
+}
 
 /** One system notification. */
 export interface ReminderNotification {
   id: string;
-  kind: Reminder['kind'];
+  kind: ReminderKind;
   fireAt: Instant;
   title: string;
   body: string;
@@ -22,11 +40,14 @@ export function bodyWithNote({ body, note }: ReminderNotification): string {
   return note ? `${body}\n${note}` : body;
 }
 
-/** Both scheduling calls, from a platform's one way to schedule a notification. */
+/** The scheduling calls, from a platform's one way to schedule a notification. */
 export function schedulers(
   permissionStatus: Reminders['permissionStatus'],
   schedule: (content: ReminderNotification) => Promise<unknown>,
-): Pick<Reminders, 'scheduleReturn' | 'scheduleDue' | 'permissionStatus'> {
+): Pick<
+  Reminders,
+  'scheduleReturn' | 'scheduleDue' | 'scheduleOverflow' | 'permissionStatus'
+> {
   async function ifAllowed(
     content: Omit<ReminderNotification, 'title'>,
   ): Promise<string | null> {
@@ -38,7 +59,15 @@ export function schedulers(
     permissionStatus,
     scheduleReturn: (body, fireAt, id, note) =>
       ifAllowed({ id, kind: 'return', fireAt, body, note }),
-    scheduleDue: (body, fireAt, id) =>
-      ifAllowed({ id, kind: 'due', fireAt, body, note: null }),
+    scheduleDue: (body, fireAt, id, note) =>
+      ifAllowed({ id, kind: 'due', fireAt, body, note }),
+    scheduleOverflow: (count, fireAt, id) =>
+      ifAllowed({
+        id,
+        kind: 'more',
+        fireAt,
+        body: `Open the app for ${count} more ${count === 1 ? 'reminder' : 'reminders'}.`,
+        note: null,
+      }),
   };
 }

@@ -5,12 +5,13 @@ import { answerJournal } from '../../../modules/answer-journal';
 import { reminderKind } from '../../domain/reminders/reminders';
 import type { Log } from '../log';
 import {
+  answerOf,
   bodyWithNote,
   REMINDER_WORDS,
   schedulers,
   type ReminderNotification,
 } from './notification';
-import type { Answer, AnswerListener, Permission, Reminders } from './types';
+import type { AnswerListener, Permission, Reminders } from './types';
 import { listenWhileClosed } from './whileClosed';
 
 const CHANNEL_ID = 'reminders';
@@ -21,19 +22,21 @@ async function register(): Promise<void> {
     name: 'Reminders',
     importance: Notifications.AndroidImportance.HIGH,
   });
-  for (const [kind, words] of Object.entries(REMINDER_WORDS)) {
-    await Notifications.setNotificationCategoryAsync(kind, [
-      {
-        identifier: 'accept',
-        buttonTitle: words.accept,
-        options: { opensAppToForeground: true },
-      },
-      {
-        identifier: 'later',
-        buttonTitle: words.later,
-        options: { opensAppToForeground: false },
-      },
-    ]);
+  for (const [kind, { answers }] of Object.entries(REMINDER_WORDS)) {
+    const actions = Object.entries<string>(answers).map(
+      ([identifier, buttonTitle]) => ({
+        identifier,
+        buttonTitle,
+        // On iOS, only a button that opens the app is sure to run it, and a new time has to be scheduled at once.
+        options: {
+          opensAppToForeground:
+            identifier === 'accept' ||
+            (identifier === 'snooze' && Platform.OS === 'ios'),
+        },
+      }),
+    );
+    if (actions.length > 0)
+      await Notifications.setNotificationCategoryAsync(kind, actions);
   }
 }
 
@@ -46,10 +49,6 @@ async function permissionStatus(): Promise<Permission> {
   if (granted) return 'granted';
   // Android answers the same before asking as after a refusal. Our channel exists only once we have asked or scheduled.
   return canAskAgain && !channel ? 'undetermined' : 'denied';
-}
-
-function answerOf(action: string): Answer {
-  return action === 'accept' || action === 'later' ? action : 'open';
 }
 
 function onAnswer(listener: AnswerListener, log: Log): () => void {

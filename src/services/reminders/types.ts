@@ -3,7 +3,7 @@ import type { Instant } from '../../domain/model/records';
 export type Permission = 'granted' | 'denied' | 'undetermined';
 
 /** `accept` is Go back or Start now, and `open` is a tap on the notification itself. */
-export type Answer = 'accept' | 'later' | 'open';
+export type Answer = 'accept' | 'later' | 'done' | 'snooze' | 'open';
 
 export type AnswerListener = (
   reminderId: string,
@@ -11,7 +11,7 @@ export type AnswerListener = (
 ) => Promise<void>;
 
 export interface Reminders {
-  /** Both replace any reminder with the same id, and give null without permission. */
+  /** Each replaces any reminder with the same id, and gives null without permission. */
   scheduleReturn(
     taskTitle: string,
     fireAt: Instant,
@@ -21,6 +21,13 @@ export interface Reminders {
   scheduleDue(
     taskTitle: string,
     dueAt: Instant,
+    id: string,
+    note: string | null,
+  ): Promise<string | null>;
+  /** For the reminders that there is no room to schedule. */
+  scheduleOverflow(
+    count: number,
+    fireAt: Instant,
     id: string,
   ): Promise<string | null>;
   /** Also takes a delivered reminder out of the notification centre. */

@@ -6,6 +6,7 @@ import {
   snoozeDue,
   type TaskEdit,
 } from '../../domain/tasks/editing';
+import { moveToBacklog } from '../../domain/tasks/waiting';
 import { confirmation } from '../state';
 import type { ActionTools } from './tools';
 
@@ -14,6 +15,7 @@ export interface BacklogActions {
   /** Adds from outside the Backlog tab, where the new row is not there to see. */
   saveForLater(title: string): Promise<boolean>;
   edit(taskId: string, edit: TaskEdit): Promise<boolean>;
+  moveToBacklog(taskId: string): Promise<boolean>;
   dismissDue(taskId: string): Promise<boolean>;
   snoozeDue(taskId: string): Promise<boolean>;
 }
@@ -32,6 +34,11 @@ export function createBacklogActions({ commit }: ActionTools): BacklogActions {
 
     edit: (taskId, edit) =>
       commit(editTask(taskId, edit), () => ({ highlighted: { taskId } })),
+
+    moveToBacklog: (taskId) =>
+      commit(moveToBacklog(taskId), () =>
+        confirmation('Moved to your backlog, with its time.'),
+      ),
 
     dismissDue: (taskId) => commit(dismissDue(taskId)),
     snoozeDue: (taskId) => commit(snoozeDue(taskId)),

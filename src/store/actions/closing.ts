@@ -14,6 +14,7 @@ import type { ActionTools } from './tools';
 export interface ClosingActions {
   finish(taskId: string): Promise<boolean>;
   remove(taskId: string): Promise<boolean>;
+  letGo(taskId: string): Promise<boolean>;
   reopen(taskId: string): Promise<boolean>;
   /** Takes back the latest thing that can be. The one before it is then on offer. */
   undo(): Promise<void>;
@@ -24,6 +25,8 @@ function closedWords({ status, title, accumulatedMs }: Task): string {
   const time = accumulatedMs >= SECOND && formatDuration(accumulatedMs);
   if (status === 'done')
     return `Finished “${title}”${time ? ` in ${time}` : ''}`;
+  if (status !== 'deleted')
+    return `Let go of “${title}”${time ? `. Its ${time} stays in Stats.` : ''}`;
   return `Deleted “${title}”${time ? `. Its ${time} leaves Stats.` : ''}`;
 }
 
@@ -69,6 +72,7 @@ export function createClosingActions({
   return {
     finish: (taskId) => close(taskId, 'done'),
     remove: (taskId) => close(taskId, 'deleted'),
+    letGo: (taskId) => close(taskId, 'letGo'),
 
     async reopen(taskId) {
       const isSaved = await commit(
