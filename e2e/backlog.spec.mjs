@@ -37,7 +37,7 @@ test('the picker is a real date-time input, and a past time is refused', async (
     'That time has passed. Pick a later one.',
   );
   await page.getByLabel('Due date and time').fill('2027-01-31T10:00');
-  await app.press('Add');
+  await page.keyboard.press('Enter');
   await expect(app.button('Edit Taxes')).toContainText('Sun 31 Jan, 10:00');
 });
 
@@ -69,7 +69,40 @@ test('Tab reaches every row of a long list in order', async ({ app, page }) => {
   await app.button('Edit Row 0').focus();
   for (let row = 1; row < 30; row++) {
     await expect(app.button(`Edit Row ${row}`)).toBeAttached();
-    for (let press = 0; press < 3; press++) await page.keyboard.press('Tab');
+    for (let press = 0; press < 4; press++) await page.keyboard.press('Tab');
     await expect(app.button(`Edit Row ${row}`)).toBeFocused();
+  }
+});
+
+test('a pasted list is shown first, and survives a reload', async ({
+  app,
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.evaluate(() =>
+    navigator.clipboard.writeText(
+      '- Buy stamps\r\n- Ring the vet tomorrow at 10am\r\n',
+    ),
+  );
+  await app.field(BACKLOG_FIELD).press('ControlOrMeta+V');
+  await expect(page.getByText('You pasted a list')).toBeVisible();
+  await page.reload();
+  await app.press('Add 2 tasks');
+  await expect(app.button('Edit Ring the vet')).toContainText('Tomorrow 10:00');
+});
+
+test('a thought entered just before a reload is saved, or still in the field', async ({
+  app,
+  page,
+}) => {
+  for (let round = 0; round < 8; round++) {
+    await app.add(`Thought ${round}`);
+    await page.reload();
+    await expect(
+      app
+        .button(`Edit Thought ${round}`)
+        .or(page.locator('textarea', { hasText: `Thought ${round}` })),
+    ).toBeVisible();
   }
 });

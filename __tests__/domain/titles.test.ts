@@ -1,9 +1,9 @@
 import { formatClock, HOUR } from '../../src/domain/time/durations';
 import { checkNote, checkTitle } from '../../src/domain/titles/titles';
 import {
-  fold,
   hasEveryWord,
   markMatches,
+  searchable,
   searchWords,
 } from '../../src/domain/titles/wordSearch';
 
@@ -55,7 +55,7 @@ test.each([
   ['_', 'Draft report', false],
   ['.*', 'Draft report', false],
 ])('typing %j finds %j: %s', (typed, title, isFound) => {
-  expect(hasEveryWord(fold(title), searchWords(typed))).toBe(isFound);
+  expect(hasEveryWord(searchable(title), searchWords(typed))).toBe(isFound);
 });
 
 test('the marked part is the part that matched', () => {

@@ -59,7 +59,7 @@ test('dated tasks come first, soonest first, then the rest as they were added', 
 
 test('removing the chip keeps the words in the title', async () => {
   await type(BACKLOG_FIELD, 'Call the bank tomorrow 3pm');
-  expect(screen.getByText(/7.*15.00/)).toBeOnTheScreen();
+  expect(screen.getByText(/Tomorrow 15.00/)).toBeOnTheScreen();
   await press('Remove reminder');
   await press('Add');
   expect(device.task('Call the bank tomorrow 3pm').dueAt).toBeNull();

@@ -223,7 +223,9 @@ test.each([
 test('64 reminders at one minute are each accounted for', async () => {
   await andSettle(async () => {
     for (let count = 0; count < 64; count++)
-      await device.runtime.actions.add(`Task ${count}`, { inMs: HOUR });
+      await device.runtime.actions.saveForLater(`Task ${count}`, {
+        inMs: HOUR,
+      });
   });
   await restart(HOUR);
   expect(device.reminders.shown.size).toBe(61);

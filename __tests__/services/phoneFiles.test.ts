@@ -39,7 +39,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
   beforeEach(async () => {
     Object.assign(mockDisk, { files: new Map(), choice: null, isFull: false });
     phone = await launchedPhone(os);
-    await phone.act('add', 'Résumé 日本語 😀', null);
+    await phone.add('Résumé 日本語 😀', null);
   });
 
   test('a copy is saved to the chosen folder and restored, and is the only file left', async () => {

@@ -21,7 +21,7 @@ let phone;
 async function switchAndAdd() {
   await phone.act('start', 'Draft report');
   await phone.act('start', 'Call', 'Page two');
-  await phone.act('add', 'Taxes', { inMs: HOUR + 1 });
+  await phone.add('Taxes', { inMs: HOUR + 1 });
 }
 
 describe.each(['ios', 'android'])('on %s', (os) => {

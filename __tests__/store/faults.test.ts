@@ -28,7 +28,7 @@ async function busyDevice(databasePath?) {
   for (const title of ['Secret parked', 'Secret current'])
     await device.act('start', title);
   for (const title of ['Secret queued', 'Secret gone'])
-    await device.act('add', title, { inMs: HOUR });
+    await device.add(title, { inMs: HOUR });
   await device.act('remove', device.task('Secret gone').id);
   await device.wait(13 * HOUR);
   await device.act('saveCopy');
@@ -51,8 +51,14 @@ const ACTIONS = {
   moveToBacklog: (id) => [id('parked')],
   snoozeDue: (id) => [id('queued')],
   undo: () => [],
-  add: () => ['New', { inMs: HOUR }],
-  saveForLater: () => ['New'],
+  addAll: () => [
+    ['New', 'Secret parked'].map((title) => ({
+      id: title,
+      title,
+      due: { inMs: HOUR },
+    })),
+  ],
+  saveForLater: () => ['New', null],
   edit: (id) => [id('queued'), { title: 'Renamed', due: null }],
   dismissDue: (id) => [id('queued')],
   setToggle: () => ['dueRemindersOn', false],
@@ -94,9 +100,9 @@ test('a full disk refuses the write, and there is no harm once there is room', a
   const device = await busyDevice();
   device.database.exec('PRAGMA max_page_count = 1');
   let added = 0;
-  while (await device.act('add', `${added} ${'x'.repeat(100)}`, null)) added++;
+  while (await device.add(`${added} ${'x'.repeat(100)}`, null)) added++;
   device.database.exec('PRAGMA max_page_count = 10000');
-  expect(await device.act('add', 'With room', null)).toBe(true);
+  expect(await device.add('With room', null)).toBe(true);
   await device.relaunch();
   expect(device.state().workspace.backlog).toHaveLength(added + 2);
 });
@@ -132,7 +138,10 @@ test('the schema forbids a second current task or open session', async () => {
 test('"Delete all data" leaves no title in any file', async () => {
   const device = await busyDevice(path);
   for (let count = 0; count < 150; count++)
-    void device.runtime.actions.add(`Secret ${count} ${'x'.repeat(80)}`, null);
+    void device.runtime.actions.saveForLater(
+      `Secret ${count} ${'x'.repeat(80)}`,
+      null,
+    );
   await device.act('edit', device.task('Secret parked').id, {
     title: 'Renamed',
   });

@@ -117,7 +117,7 @@ describe('the nudge', () => {
 
 describe('due reminders', () => {
   test('ten edits and ten relaunches leave one, with the latest title and time', async () => {
-    await device.act('add', 'Taxes', { inMs: HOUR });
+    await device.add('Taxes', { inMs: HOUR });
     const { id } = device.task('Taxes');
     for (let round = 1; round <= 10; round++) {
       await device.act(
@@ -138,7 +138,9 @@ describe('due reminders', () => {
 
   test('of 200, the soonest 60 are scheduled and topped up, and the nudge has room', async () => {
     for (let hour = 200; hour > 0; hour--)
-      void device.runtime.actions.add(`Hour ${hour}`, { inMs: hour * HOUR });
+      void device.runtime.actions.saveForLater(`Hour ${hour}`, {
+        inMs: hour * HOUR,
+      });
     await startEach('A', 'B');
     const hours = (from) =>
       Array.from({ length: 60 }, (_, index) => `Hour ${from + index}`);
@@ -155,14 +157,14 @@ describe('due reminders', () => {
   });
 
   test('a kill during the undo toast leaves none', async () => {
-    await device.act('add', 'Taxes', { inMs: DAY });
+    await device.add('Taxes', { inMs: DAY });
     await device.act('remove', device.task('Taxes').id);
     await device.relaunch();
     expect(device.pendingBodies()).toEqual([]);
   });
 
   test('a kill between the commit and the cancel is mended at launch', async () => {
-    await device.act('add', 'Taxes', { inMs: DAY });
+    await device.add('Taxes', { inMs: DAY });
     device.kill();
     device.database.exec("UPDATE tasks SET status = 'deleted'");
     await device.launch();
@@ -170,7 +172,7 @@ describe('due reminders', () => {
   });
 
   test('are armed again at launch even if the system still lists them', async () => {
-    await device.act('add', 'Taxes', { inMs: DAY });
+    await device.add('Taxes', { inMs: DAY });
     const scheduleDue = jest.spyOn(device.reminders, 'scheduleDue');
     await device.relaunch();
     await device.act('start', 'Something else');
@@ -178,7 +180,7 @@ describe('due reminders', () => {
   });
 
   test('Start now on the notification starts the task and clears it', async () => {
-    await device.act('add', 'Taxes', { inMs: HOUR });
+    await device.add('Taxes', { inMs: HOUR });
     await device.wait(HOUR);
     await device.reminders.answer(device.reminders.sent[0].id, 'accept');
     await settle();
@@ -190,7 +192,7 @@ describe('due reminders', () => {
   });
 
   test('permission is never asked at launch', async () => {
-    await device.act('add', 'Taxes', { inMs: DAY });
+    await device.add('Taxes', { inMs: DAY });
     device.reminders.permission = 'undetermined';
     await device.relaunch();
     expect(device.reminders.timesAsked).toBe(0);

@@ -78,6 +78,9 @@ export function createDevice(databasePath?) {
       device.reminders.fireDue();
     },
 
+    add: (title, due = null) =>
+      device.act('addAll', [{ id: randomUUID(), title, due }]),
+
     /** Runs an action and all that follows from it. */
     async act(name, ...args) {
       const result = await device.runtime.actions[name](...args);

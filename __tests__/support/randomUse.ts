@@ -88,7 +88,9 @@ export const randomUse = (steps) =>
 export async function perform(device, [name, ...args]) {
   const pick = (list) => list[args[0] % list.length];
 
-  if (['wait', 'relaunch', 'failStatement', 'moveClock'].includes(name)) {
+  if (
+    ['wait', 'relaunch', 'failStatement', 'moveClock', 'add'].includes(name)
+  ) {
     await device[name](...args);
   } else if (name.endsWith('Session')) {
     // The latest few are the ones with neighbours that are still changing.

@@ -2,10 +2,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ENTRY_WORDS } from '../../src/components/entry/entryWords';
+import { startHint } from '../../src/components/entry/hintWords';
 import { TitleField } from '../../src/components/entry/TitleField';
 import { WillWait } from '../../src/components/entry/WillWait';
 import { EMPTY_WORKSPACE } from '../../src/domain/model/workspace';
-import { pickUpHint } from '../../src/domain/titles/suggestions';
 import { checkTitle } from '../../src/domain/titles/titles';
 import { hideThisWindow, on, send } from '../../src/services/desktopShell';
 import { color } from '../../src/theme/color';
@@ -56,7 +56,7 @@ export function Popover(): ReactNode {
       <TitleField
         label={words.field}
         value={value}
-        hint={isValid ? pickUpHint(workspace, text) : null}
+        hint={isValid ? startHint(workspace, text, 0) : null}
         onChange={setValue}
         onSubmit={start}
         focusOn={workspace}

@@ -4,6 +4,7 @@ import { migrate, NewerDatabaseError } from '../db/migrations';
 import { createQueue } from '../db/queue';
 import { readWorkspace } from '../db/reads';
 import { withStorageErrors, type Sql } from '../db/sql';
+import { findTask } from '../domain/model/workspace';
 import { timerOrigin } from '../domain/timer/timing';
 import type { Services } from '../services/types';
 import { createBacklogActions } from '../store/actions/backlog';
@@ -14,7 +15,7 @@ import { createHistoryActions } from '../store/actions/history';
 import { createIncomingActions } from '../store/actions/incoming';
 import { createTimerActions } from '../store/actions/timer';
 import type { ActionTools } from '../store/actions/tools';
-import { createDraftStore } from '../store/drafts';
+import { createDraftStore, settleUnconfirmed } from '../store/drafts';
 import { expireToasts } from '../store/expiry';
 import { createHistoryLoader } from '../store/historyLoader';
 import type { Actions, Runtime } from '../store/runtime';
@@ -43,11 +44,17 @@ export function startRuntime(services: Services): Runtime {
   }
 
   async function open(): Promise<Sql> {
+    // What the last run was still saving when it ended.
+    const leftOver = drafts.getState().unconfirmed;
     const sql = await connect();
     const workspace = await readWorkspace(sql, Date.now());
     // The other tab may have typed since this one read the drafts.
     if (store.getState().phase.name === 'elsewhere')
       await drafts.persist.rehydrate();
+    for (const { id } of leftOver)
+      drafts.setState((all) =>
+        settleUnconfirmed(all, id, findTask(workspace, id) !== undefined),
+      );
     store.setState({ workspace, phase: { name: 'ready' } });
     return sql;
   }

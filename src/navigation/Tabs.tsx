@@ -3,25 +3,18 @@ import { useNavigationState } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
-import { useRuntime } from '../hooks/useRuntime';
+import { Screen } from '../components/Screen';
+import { useRuntime, useStoreState } from '../hooks/useRuntime';
 import { FocusScreen } from '../screens/focus/FocusScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useIsWide } from '../ui/windowSize';
-import { lazyScreen } from './lazyScreen';
+import { deferredScreen, loadDeferred } from './deferredScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
-const PRELOAD_AFTER_MS = 800;
-
 const Tab = createBottomTabNavigator<TabRoutes>();
-const Backlog = lazyScreen(
-  'Backlog',
-  async () => (await import('../screens/backlog/BacklogScreen')).BacklogScreen,
-);
-const Stats = lazyScreen(
-  'Stats',
-  async () => (await import('../screens/stats/StatsScreen')).StatsScreen,
-);
+const Backlog = deferredScreen('BacklogScreen', <Screen name="Backlog" />);
+const Stats = deferredScreen('StatsScreen', <Screen name="Stats" />);
+const Settings = deferredScreen('SettingsScreen', <Screen name="Settings" />);
 
 /** Only the tab on show is mounted. The others draw nothing, and come back fresh. */
 function WhileShown({
@@ -41,13 +34,20 @@ function WhileShown({
 export function Tabs(): ReactNode {
   const isWide = useIsWide();
 
+  const { log } = useRuntime().services;
+  const isReady = useStoreState(({ phase }) => phase.name === 'ready');
+
+  // Once the data has been painted, and before anyone can have pressed Switch.
   useEffect(() => {
-    const timer = setTimeout(
-      () => Promise.allSettled([Backlog.preload(), Stats.preload()]),
-      PRELOAD_AFTER_MS,
+    if (!isReady) return;
+    const frame = requestAnimationFrame(() =>
+      loadDeferred().then(
+        ({ warmUpReader }) => warmUpReader(),
+        log.caught('loading screens'),
+      ),
     );
-    return () => clearTimeout(timer);
-  }, []);
+    return () => cancelAnimationFrame(frame);
+  }, [isReady, log]);
 
   return (
     <Tab.Navigator
@@ -63,7 +63,7 @@ export function Tabs(): ReactNode {
       <Tab.Screen name="Focus" component={FocusScreen} />
       <Tab.Screen name="Backlog" component={Backlog} />
       <Tab.Screen name="Stats" component={Stats} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Settings" component={Settings} />
     </Tab.Navigator>
   );
 }

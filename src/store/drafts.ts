@@ -5,19 +5,23 @@ import {
 } from 'zustand/middleware';
 import { createStore, type Mutate, type StoreApi } from 'zustand/vanilla';
 
+import { EMPTY_DUE_DRAFT, type DueDraft } from '../domain/due/draft';
 import type { DueChoice } from '../domain/due/dueTimes';
 import type { Services } from '../services/types';
 
 /** What the user has typed and not yet saved. It outlives screens and reloads. */
 export interface Drafts {
-  /** Shared by Focus and the Switch sheet. */
+  /** On Focus. */
   task: string;
-  /** For one spell of one task, so it cannot turn up on another. */
+  /** In the Switch sheet and the menu bar. */
+  interruption: DueDraft;
+  /** For one parking of one task, so it cannot turn up on another. */
   note: { about: string; text: string } | null;
-  backlog: string;
-  backlogDue: DueChoice | null;
-  /** A due phrase that the user wants kept as words. */
-  declinedPhrase: string | null;
+  /** In the Backlog field. */
+  thought: DueDraft;
+  pasted: DueDraft[];
+  /** Thoughts that have left the field, and are not yet known to be stored. */
+  unconfirmed: { id: string; draft: DueDraft }[];
   /** Spares a user with a running task a flash of the empty field while the database opens. */
   hadCurrentTask: boolean;
 }
@@ -27,20 +31,53 @@ export type DraftStore = Mutate<
   [['zustand/persist', unknown]]
 >;
 
-export const EMPTY_BACKLOG_DRAFT = {
-  backlog: '',
-  backlogDue: null,
-  declinedPhrase: null,
-};
 export const NO_DRAFTS: Drafts = {
-  ...EMPTY_BACKLOG_DRAFT,
+  interruption: EMPTY_DUE_DRAFT,
+  thought: EMPTY_DUE_DRAFT,
+  pasted: [],
+  unconfirmed: [],
   task: '',
   note: null,
   hadCurrentTask: false,
 };
 
+/** A thought that was not stored goes back to the field, or beside it if that is in use. */
+export function settleUnconfirmed(
+  { unconfirmed, thought, pasted }: Drafts,
+  id: string,
+  isStored: boolean,
+): Partial<Drafts> {
+  const lost = !isStored && unconfirmed.find((each) => each.id === id)?.draft;
+  return {
+    unconfirmed: unconfirmed.filter((each) => each.id !== id),
+    ...(lost &&
+      (thought.text ? { pasted: [...pasted, lost] } : { thought: lost })),
+  };
+}
+
+type FirstDrafts = Pick<Drafts, 'task' | 'hadCurrentTask'> & {
+  backlog: string;
+  backlogDue: DueChoice | null;
+  declinedPhrase: string | null;
+};
+
+function upgradeDrafts({
+  task,
+  hadCurrentTask,
+  backlog,
+  backlogDue,
+  declinedPhrase,
+}: FirstDrafts): Drafts {
+  const thought = {
+    text: backlog,
+    readAt: Date.now(),
+    chosen: { due: backlogDue, phrase: declinedPhrase },
+  };
+  return { ...NO_DRAFTS, task, hadCurrentTask, thought };
+}
+
 /** More than every field can hold. Drawing such a draft would freeze each launch. */
-const MOST_STORED = 100_000;
+const MOST_STORED = 150_000;
 
 export function createDraftStore({
   draftStorage: storage,
@@ -64,6 +101,8 @@ export function createDraftStore({
   return createStore(
     persist(() => NO_DRAFTS, {
       name: 'drafts',
+      version: 1,
+      migrate: (stored) => upgradeDrafts(stored as FirstDrafts),
       storage: createJSONStorage(() => forgiving),
     }),
   );

@@ -20,6 +20,8 @@ export interface Undoable {
   isFix?: true;
 }
 
+export type Destination = 'Focus' | 'Backlog' | 'Settings';
+
 export interface StoreState {
   phase: Phase;
   /** Only ever what has been committed. */
@@ -40,7 +42,7 @@ export interface StoreState {
   /** The backlog task to scroll to and mark. */
   highlighted: { taskId: string } | null;
   /** A tab that the navigator should show next. */
-  destination: 'Focus' | 'Backlog' | null;
+  destination: Destination | null;
 }
 
 export type AppStore = StoreApi<StoreState>;

@@ -29,6 +29,8 @@ export interface FieldProps {
   value: string;
   onChange(value: string): void;
   onSubmit(value: string): void;
+  /** Text with line breaks was put in. Gives true if it took it, and the field then stays as it was. */
+  onLines?(text: string): boolean;
   /** Text of this length was offered, and turned away. */
   onTooMuch?(length: number): void;
   /** Gives true if it used the key. */
@@ -84,15 +86,20 @@ export function Field(props: FieldProps): ReactNode {
   }, [focusOn, selectsOnFocus]);
 
   function change(text: string): void {
+    const added = text.startsWith(value) ? text.slice(value.length) : text;
+    if (text.search(LINE_BREAKS) >= 0 && props.onLines?.(added)) return;
     if (text.length > MOST_TYPED) props.onTooMuch?.(text.length);
     else onChange(text.replace(LINE_BREAKS, ' '));
   }
 
   // A page can turn a paste away before it is laid out.
   const screenInput = useEffectEvent((event: InputEvent) => {
-    if (!event.data || event.data.length <= MOST_TYPED) return;
+    const text = event.data ?? '';
+    if (text.search(LINE_BREAKS) >= 0 && props.onLines?.(text))
+      return event.preventDefault();
+    if (text.length <= MOST_TYPED) return;
     event.preventDefault();
-    change(event.data);
+    props.onTooMuch?.(text.length);
   });
   useEffect(() => {
     if (Platform.OS !== 'web') return;

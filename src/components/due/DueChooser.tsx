@@ -9,19 +9,27 @@ import {
   resolveDue,
   type DueChoice,
 } from '../../domain/due/dueTimes';
+import type { Instant } from '../../domain/model/records';
+import { calendarDaysBetween } from '../../domain/time/calendar';
 import { useMinute } from '../../hooks/useClock';
 import { useRuntime } from '../../hooks/useRuntime';
-import { formatDateTime, formatDue } from '../../services/clock/dateWords';
+import {
+  formatDayAndTime,
+  formatDue,
+  formatTime,
+} from '../../services/clock/dateWords';
 import { color } from '../../theme/color';
 import { layout } from '../../theme/layout';
 import { radius, size, space } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
 import { Icon } from '../../ui/Icon';
 import { Problem } from '../../ui/Problem';
 import { Text } from '../../ui/Text';
 import { useIsCramped } from '../../ui/windowSize';
 import { IS_PICKER_INLINE, TimePicker } from '../timePicker/TimePicker';
 import { ReminderTrouble, useReminderTrouble } from './ReminderTrouble';
+import type { DueEntry } from './useDueDraft';
 
 export const DUE_PICKER_LABEL = 'Due date and time';
 const PICK_LABEL = 'Pick a time';
@@ -29,14 +37,44 @@ const PICK_LABEL = 'Pick a time';
 const WIDTH_WITH_LABEL = 390;
 
 interface Props {
-  due: DueChoice | null;
+  entry: DueEntry;
   /** The time that the task already has, which may stay even if it has passed. */
-  isStored?: boolean;
-  onChange(due: DueChoice | null): void;
+  storedAt?: Instant | null;
+  /** Enter, in the picker. */
+  onSubmit?(): void;
 }
 
-/** Quick chips and a picker. However a time was set, it shows as one removable chip. */
-export function DueChooser({ due, isStored, onChange }: Props): ReactNode {
+export function OfferChip({
+  due,
+  onChoose,
+}: {
+  due: DueChoice;
+  onChoose(due: DueChoice): void;
+}): ReactNode {
+  const now = useMinute();
+  return (
+    <Chip
+      label={`Remind me ${formatDayAndTime(resolveDue(due, now), now)}`}
+      icon="bell"
+      onPress={() => onChoose(due)}
+    />
+  );
+}
+
+/** The one chip row: what the words say, quick chips and a picker. However a time was set, it shows as one removable chip. */
+export function DueChooser({
+  entry,
+  storedAt = null,
+  onSubmit,
+}: Props): ReactNode {
+  const { offer, instead, remark, setDue: onChange } = entry;
+  const isStored = entry.due === undefined;
+  const due =
+    entry.due === undefined
+      ? storedAt === null
+        ? null
+        : { at: storedAt }
+      : entry.due;
   const { limitation } = useRuntime().services.reminders;
   const trouble = useReminderTrouble();
   const now = useMinute();
@@ -56,13 +94,16 @@ export function DueChooser({ due, isStored, onChange }: Props): ReactNode {
     onChange(next);
   }
 
+  const offerChip = offer && <OfferChip due={offer} onChoose={choose} />;
+  const insteadAt = instead && resolveDue(instead, now);
+  const isSameDay = calendarDaysBetween(insteadAt ?? 0, dueAt ?? 0) === 0;
+
   const pickButton = (
-    <Button
+    <Chip
       label={due && isCramped ? undefined : PICK_LABEL}
       aria-label={PICK_LABEL}
       icon="calendar"
-      kind="ghost"
-      style={styles.chip}
+
       onPress={togglePicker}
     />
   );
@@ -76,19 +117,14 @@ export function DueChooser({ due, isStored, onChange }: Props): ReactNode {
           style={styles.bleed}
           contentContainerStyle={[layout.row, styles.choices]}
         >
+          {offerChip}
           {pickButton}
           {quickChoices(now).map(({ label, due: choice }) => (
-            <Button
-              key={label}
-              label={label}
-              kind="ghost"
-              style={styles.chip}
-              onPress={() => choose(choice)}
-            />
+            <Chip key={label} label={label} onPress={() => choose(choice)} />
           ))}
         </ScrollView>
       ) : (
-        <View style={[layout.row, styles.chosenRow]}>
+        <View style={[layout.wrappingRow, styles.chosenRow]}>
           <View style={styles.chosen}>
             <Icon
               name="bell"
@@ -103,7 +139,7 @@ export function DueChooser({ due, isStored, onChange }: Props): ReactNode {
             >
               {hasPassed && isStored
                 ? formatDue(dueAt, now)
-                : formatDateTime(dueAt, now)}
+                : formatDayAndTime(dueAt, now)}
             </Text>
             <Button
               aria-label="Remove reminder"
@@ -112,6 +148,13 @@ export function DueChooser({ due, isStored, onChange }: Props): ReactNode {
               onPress={() => choose(null)}
             />
           </View>
+          {insteadAt !== null && (
+            <Chip
+              label={`${isSameDay ? formatTime(insteadAt) : formatDayAndTime(insteadAt, now)} instead`}
+              onPress={() => choose(instead)}
+            />
+          )}
+          {offerChip}
           {pickButton}
         </View>
       )}
@@ -120,8 +163,14 @@ export function DueChooser({ due, isStored, onChange }: Props): ReactNode {
           label={DUE_PICKER_LABEL}
           value={dueAt ?? nextHour}
           onPick={(at) => onChange({ at })}
+          onSubmit={onSubmit}
           onClose={() => setPicking(false)}
         />
+      )}
+      {remark && (
+        <Text variant="small" tone="textSecondary" aria-live="polite">
+          {remark}
+        </Text>
       )}
       {hasPassed && !isStored && <Problem>{PAST_TIME_MESSAGE}</Problem>}
       {due && <ReminderTrouble />}
@@ -139,7 +188,6 @@ const styles = StyleSheet.create({
   bleed: { marginHorizontal: -space.gutter },
   choices: { paddingHorizontal: space.gutter, paddingVertical: space.xs },
   chosenRow: { paddingVertical: space.xs },
-  chip: { borderColor: color.track },
   chosen: {
     flexDirection: 'row',
     alignItems: 'center',

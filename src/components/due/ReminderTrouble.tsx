@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -19,7 +18,6 @@ export function useReminderTrouble(): 'turnedOff' | 'blocked' | null {
 
 /** Says that a reminder will not come, and why, with the cure one tap away. */
 export function ReminderTrouble(): ReactNode {
-  const navigation = useNavigation();
   const { actions, services } = useRuntime();
   const trouble = useReminderTrouble();
   const isDenied = useStoreState(({ permission }) => permission !== 'granted');
@@ -36,13 +34,7 @@ export function ReminderTrouble(): ReactNode {
       : [
           `${isDenied ? 'Notifications aren’t allowed' : 'Notifications aren’t getting through'}, so reminders show only in the app.`,
           isDenied ? 'Allow' : 'Settings',
-          (isDenied && openSystemSettings) ||
-            (() =>
-              navigation.navigate(
-                'Tabs',
-                { screen: 'Settings' },
-                { pop: true },
-              )),
+          (isDenied && openSystemSettings) || (() => actions.show('Settings')),
         ];
   return (
     <View style={layout.row}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, View } from 'react-native';
 
 import type { Instant } from '../../domain/model/records';
+import { shownDueAt } from '../../domain/tasks/due';
 import { formatDuration } from '../../domain/time/durations';
 import { isTask, type Suggestion } from '../../domain/titles/suggestions';
 import { markMatches, searchWords } from '../../domain/titles/wordSearch';
@@ -28,18 +29,18 @@ export interface SuggestionListProps {
 
 function describe(
   option: Suggestion,
-  isSearch: boolean,
   now: Instant,
 ): [icon: IconName, what: string] {
   if (!isTask(option))
     return ['history', `done ${formatPastDay(option.lastDoneAt, now)}`];
-  if (option.status === 'parked')
-    return ['parked', `parked · ${formatDuration(option.accumulatedMs)}`];
+  const dueAt = shownDueAt(option);
+  const due = dueAt !== null && formatDue(dueAt, now);
+  if (option.status !== 'parked') return ['backlog', due || 'backlog'];
   return [
-    'backlog',
-    isSearch || option.dueAt === null
-      ? 'backlog'
-      : formatDue(option.dueAt, now),
+    'parked',
+    ['parked', formatDuration(option.accumulatedMs), due]
+      .filter(Boolean)
+      .join(' · '),
   ];
 }
 
@@ -67,7 +68,7 @@ export function SuggestionList(
           {...webOnly({ role: 'listbox' })}
         >
           {options.map((option, index) => {
-            const [icon, what] = describe(option, Boolean(typed), now);
+            const [icon, what] = describe(option, now);
             return (
               <Touchable
                 key={isTask(option) ? option.id : option.title}

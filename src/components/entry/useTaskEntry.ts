@@ -2,23 +2,28 @@ import { useId, useMemo, useRef, useState } from 'react';
 
 import {
   isTask,
-  pickUpHint,
   suggest,
   type Suggestion,
 } from '../../domain/titles/suggestions';
 import { checkTitle } from '../../domain/titles/titles';
-import { useDraft, useRuntime, useStoreState } from '../../hooks/useRuntime';
+import { useMinute } from '../../hooks/useClock';
+import { useRuntime, useStoreState } from '../../hooks/useRuntime';
+import { startHint } from './hintWords';
 import type { SuggestionListProps } from './SuggestionList';
 import type { TitleFieldProps } from './TitleField';
 
 interface Options {
+  value: string;
+  /** Read at the press, to catch a last change that has not been drawn. */
+  readLatest(): string;
+  onChange(value: string): void;
   /** Offered while nothing is typed. */
   whenEmpty: Suggestion[];
   /** They also stay while what is typed matches nothing. */
   keepsOffering?: boolean;
   /** For the task being parked. */
   note?: string;
-  onDone?: () => void;
+  onDone(hasStarted: boolean): void;
 }
 
 export interface TaskEntry {
@@ -28,20 +33,24 @@ export interface TaskEntry {
   text: string;
   isValid: boolean;
   start(): void;
-  saveForLater(): void;
+  /** Runs another way to use the text, in place of starting it. */
+  save(action: () => Promise<boolean>): void;
 }
 
 /** Naming the next task, with suggestions: the same on Focus and in the Switch sheet. */
 export function useTaskEntry({
+  value,
+  readLatest,
+  onChange,
   whenEmpty,
   keepsOffering,
   note,
   onDone,
 }: Options): TaskEntry {
-  const { actions, drafts } = useRuntime();
+  const { actions } = useRuntime();
   const workspace = useStoreState((state) => state.workspace);
   const history = useStoreState((state) => state.history);
-  const [value, setValue] = useDraft('task');
+  const now = useMinute();
   const [highlighted, setHighlighted] = useState<Suggestion | null>(null);
   const [isListClosed, setListClosed] = useState(false);
   const isSaving = useRef(false);
@@ -57,20 +66,19 @@ export function useTaskEntry({
   const options = isSearch ? matches : otherwise;
   const activeIndex = highlighted ? options.indexOf(highlighted) : -1;
 
-  // The draft is read at the press, to catch a last change that has not been drawn, and stays if the save fails.
+  // The text stays if the save fails.
   async function save(
-    action: (typed: string) => Promise<boolean>,
+    action: () => Promise<boolean>,
+    isStart = true,
   ): Promise<void> {
     if (isSaving.current) return;
     isSaving.current = true;
-    const isSaved = await action(drafts.getState().task);
+    const isSaved = await action();
     isSaving.current = false;
-    if (!isSaved) return;
-    setValue('');
-    onDone?.();
+    if (isSaved) onDone(isStart);
   }
 
-  const start = () => void save((typed) => actions.start(typed, note));
+  const start = () => void save(() => actions.start(readLatest(), note));
   const choose = (option: Suggestion) =>
     void save(() =>
       isTask(option)
@@ -96,7 +104,7 @@ export function useTaskEntry({
     field: {
       value,
       onChange(next) {
-        setValue(next);
+        onChange(next);
         setHighlighted(null);
         setListClosed(false);
       },
@@ -106,7 +114,7 @@ export function useTaskEntry({
         else if (checkTitle(typed).isValid) start();
       },
       onKey,
-      hint: isValid ? pickUpHint(workspace, text) : null,
+      hint: isValid ? startHint(workspace, text, now) : null,
       listId: options.length > 0 ? listId : undefined,
       activeOptionId: activeIndex >= 0 ? `${listId}-${activeIndex}` : undefined,
     },
@@ -120,6 +128,6 @@ export function useTaskEntry({
     text,
     isValid,
     start,
-    saveForLater: () => void save(actions.saveForLater),
+    save: (action) => void save(action, false),
   };
 }

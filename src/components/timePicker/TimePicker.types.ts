@@ -4,6 +4,8 @@ export interface TimePickerProps {
   label: string;
   value: Instant;
   onPick(at: Instant): void;
+  /** Enter, where the picker is a field. */
+  onSubmit?(): void;
   /** Only dialogs close by themselves. */
   onClose(): void;
 }

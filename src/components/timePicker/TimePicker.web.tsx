@@ -20,6 +20,7 @@ export function TimePicker({
   label,
   value,
   onPick,
+  onSubmit,
 }: TimePickerProps): ReactNode {
   const input = useRef<HTMLInputElement>(null);
   const stamp = localStamp(value).slice(0, -3);
@@ -43,6 +44,7 @@ export function TimePicker({
           setWhole(!Number.isNaN(at));
           if (!Number.isNaN(at)) onPick(at);
         }}
+        onKeyDown={({ key }) => key === 'Enter' && isWhole && onSubmit?.()}
         style={INPUT}
       />
       {!isWhole && (

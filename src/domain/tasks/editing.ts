@@ -1,21 +1,19 @@
-import {
-  isAhead,
-  requireFuture,
-  SNOOZE,
-  type DueChoice,
-} from '../due/dueTimes';
-import {
-  newTask,
-  NO_DUE_TIME,
-  type Instant,
-  type Task,
-  type Toggle,
-} from '../model/records';
+import { isAhead, SNOOZE, type DueChoice } from '../due/dueTimes';
+import type { Instant, Task, Toggle } from '../model/records';
+import { Refusal } from '../model/refusal';
 import type { Rule } from '../model/rule';
 import { findTask } from '../model/workspace';
 import { dismissNudgeFor } from '../reminders/reminders';
 import { elapsedMs } from '../timer/timing';
-import { checkTitle, requireNote, requireTitle } from '../titles/titles';
+import { namesakesOf } from '../titles/namesakes';
+import {
+  checkTitle,
+  requireNote,
+  requireTitle,
+  titleKey,
+} from '../titles/titles';
+import { shownDueAt, withDue } from './due';
+import { findTwin, placeWords } from './saving';
 
 export interface TaskEdit {
   title?: string;
@@ -43,23 +41,6 @@ export function updateTask(
   };
 }
 
-export function withDue(task: Task, due: DueChoice | null, now: Instant): Task {
-  return {
-    ...task,
-    ...NO_DUE_TIME,
-    dueAt: due && requireFuture(due, now),
-    dueCountedFrom: due && 'inMs' in due ? now : null,
-  };
-}
-
-export function addToBacklog(title: string, due: DueChoice | null): Rule {
-  return (_, { now, newId }) => ({
-    tasks: [
-      withDue(newTask(newId(), requireTitle(title), 'backlog', now), due, now),
-    ],
-  });
-}
-
 export function editTask(taskId: string, { title, note, due }: TaskEdit): Rule {
   return (workspace, { now }) => {
     let task = findTask(workspace, taskId);
@@ -72,6 +53,16 @@ export function editTask(taskId: string, { title, note, due }: TaskEdit): Rule {
     if (note !== undefined)
       task = { ...task, note: requireNote(note), notedAtMs: timedMs };
     if (due !== undefined) task = withDue(task, due, now);
+    const isRenamed =
+      titleKey(task.title) !==
+      titleKey(findTask(workspace, taskId)?.title ?? '');
+    const twin =
+      isRenamed &&
+      findTwin(namesakesOf(workspace, task.title), shownDueAt(task));
+    if (twin)
+      throw new Refusal(
+        `“${twin.title}” is already ${placeWords(twin)}. Give this one another name.`,
+      );
     // A time for it answers its nudge.
     return { tasks: [task], ...(due && dismissNudgeFor(workspace, taskId)) };
   };

@@ -46,8 +46,3 @@ export function moveToBacklog(taskId: string): Rule {
       : null;
   };
 }
-
-/** A backlog task keeps showing a time that has passed. One that has been worked on since does not. */
-export function shownDueAt(task: Task): Instant | null {
-  return task.status === 'parked' && isDueAnswered(task) ? null : task.dueAt;
-}

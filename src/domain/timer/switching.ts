@@ -1,31 +1,21 @@
 import type { Change } from '../model/change';
 import { newTask, type Task } from '../model/records';
 import type { Rule, RuleContext } from '../model/rule';
-import { findTask, unfinishedTasks, type Workspace } from '../model/workspace';
+import { findTask, type Workspace } from '../model/workspace';
 import { dismissNudge, openNudge } from '../reminders/reminders';
 import { standingNote } from '../tasks/notes';
 import { asParked } from '../tasks/waiting';
 import { HOUR } from '../time/durations';
-import { requireNote, requireTitle, titleKey } from '../titles/titles';
+import { findToPickUp } from '../titles/namesakes';
+import { requireNote, requireTitle } from '../titles/titles';
 import { startTiming, stopTiming } from './timing';
-
-/** The unfinished task that a clean title names, ignoring case. */
-export function findByTitle(
-  workspace: Workspace,
-  title: string,
-): Task | undefined {
-  const key = titleKey(title);
-  return unfinishedTasks(workspace).find(
-    (task) => titleKey(task.title) === key,
-  );
-}
 
 /** Starts what was typed, or picks up the task that already has that name. */
 export function startTitled(typed: string, note?: string): Rule {
   return (workspace, context) => {
     const title = requireTitle(typed);
     const task =
-      findByTitle(workspace, title) ??
+      findToPickUp(workspace, title, context.now) ??
       newTask(context.newId(), title, 'typed', context.now);
     return makeCurrent(task, note, workspace, context);
   };

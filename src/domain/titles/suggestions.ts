@@ -1,14 +1,13 @@
 import type { Instant, Task } from '../model/records';
 import type { Workspace } from '../model/workspace';
 import { dayStart } from '../time/calendar';
-import { findByTitle } from '../timer/switching';
 import {
   topTitles,
   type FinishedTitle,
   type TitleHistory,
 } from './titleHistory';
 import { titleKey } from './titles';
-import { fold, hasEveryWord, searchWords } from './wordSearch';
+import { hasEveryWord, searchable, searchWords } from './wordSearch';
 
 const MOST_SUGGESTIONS = 4;
 const MOST_NEXT_THINGS = 3;
@@ -41,7 +40,7 @@ export function suggest(
   if (words.length === 0) return [];
   const matching = (list: Task[]) =>
     firstDistinct(
-      list.filter((task) => hasEveryWord(fold(task.title), words)),
+      list.filter((task) => hasEveryWord(searchable(task.title), words)),
       MOST_SUGGESTIONS,
     );
   const tasks = [
@@ -87,14 +86,4 @@ export function nextThings(
 /** For the Switch sheet, before anything is typed. */
 export function backlogPicks(backlog: Task[]): Task[] {
   return firstDistinct(backlog, MOST_BACKLOG_PICKS);
-}
-
-/** Says beforehand that Enter will pick up a task that the user already has. */
-export function pickUpHint(workspace: Workspace, title: string): string | null {
-  const status = findByTitle(workspace, title)?.status;
-  if (!status) return null;
-  if (status === 'parked')
-    return 'This picks up your parked task where you left it.';
-  if (status === 'backlog') return 'This starts the one in your backlog.';
-  return "You're already on this one, so nothing is parked.";
 }

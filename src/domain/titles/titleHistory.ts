@@ -1,7 +1,7 @@
 import type { Instant } from '../model/records';
 import { DAY } from '../time/durations';
 import { titleKey } from './titles';
-import { fold } from './wordSearch';
+import { searchable } from './wordSearch';
 
 const HALF_LIFE_MS = 30 * DAY;
 const WEIGHT_EPOCH = Date.UTC(2027, 0, 1);
@@ -29,7 +29,7 @@ export function rememberTitle(
   if (!known) {
     history.set(key, {
       title,
-      folded: fold(title),
+      folded: searchable(title),
       lastDoneAt: doneAt,
       weight,
     });

@@ -67,3 +67,6 @@ export function titleKey(title: string): string {
   // By way of upper case, so that "ß" and "SS" agree. Phones type curly apostrophes.
   return title.toUpperCase().toLowerCase().replaceAll('’', "'");
 }
+
+export const countTasksWords = (count: number): string =>
+  `${count.toLocaleString()} ${count === 1 ? 'task' : 'tasks'}`;

@@ -12,17 +12,31 @@ const STROKED_LETTERS: Record<string, string> = {
   œ: 'oe',
 };
 const STROKED = new RegExp(`[${Object.keys(STROKED_LETTERS).join('')}]`, 'g');
-const WORD_CHARACTER = /[\p{L}\p{N}\p{M}']/u;
+const WORD_CHARACTER = /[\p{L}\p{N}\p{M}]/u;
 // Thai and Lao, Myanmar, Khmer, kana, and Han in both planes.
 const UNSPACED_SCRIPT =
   /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff\ud840-\ud87f]/;
 
-/** Text without case or accents. */
-export function fold(text: string): string {
+const JOINERS = /['’ʼ`\u2010\u2011-]/g;
+const HYPHEN = /[\u2010\u2011-]/;
+
+function withoutAccents(text: string): string {
   if (PLAIN_ASCII.test(text)) return text.toLowerCase();
   return titleKey(text.normalize('NFKD'))
     .replace(ACCENTS, '')
     .replace(STROKED, (letter) => STROKED_LETTERS[letter] ?? letter);
+}
+
+/** Text without case, accents, hyphens or apostrophes. */
+export function fold(text: string): string {
+  return withoutAccents(text).replace(JOINERS, '');
+}
+
+/** A title to search in. "Follow-up" is there both as one word and as two. */
+export function searchable(title: string): string {
+  return HYPHEN.test(title)
+    ? `${fold(title)} ${fold(title.split(HYPHEN).join(' '))}`
+    : fold(title);
 }
 
 export function searchWords(typed: string): string[] {
@@ -57,7 +71,10 @@ export interface TitlePart {
 export function markMatches(title: string, words: string[]): TitlePart[] {
   const folded = fold(title);
   const spans = words.map((word) => ({
-    start: findWord(folded, word),
+    start:
+      findWord(folded, word) < 0
+        ? folded.indexOf(word)
+        : findWord(folded, word),
     length: word.length,
   }));
   const parts: TitlePart[] = [];

@@ -1,77 +1,86 @@
-import { useMemo, useState } from 'react';
-import { useStore } from 'zustand';
+import { useState } from 'react';
 
-import { readDuePhrase } from '../../domain/due/duePhrases';
-import type { DueChoice } from '../../domain/due/dueTimes';
-import type { Instant } from '../../domain/model/records';
+import {
+  meaningOf,
+  useDueDraft,
+  type DueEntry,
+} from '../../components/due/useDueDraft';
+import { savingHint } from '../../components/entry/hintWords';
+import { EMPTY_DUE_DRAFT } from '../../domain/due/draft';
 import { canSave } from '../../domain/tasks/editing';
-import { checkTitle, type TextCheck } from '../../domain/titles/titles';
+import { MOST_PASTED_LINES, splitList } from '../../domain/titles/pastedList';
 import { useMinute } from '../../hooks/useClock';
-import { useRuntime } from '../../hooks/useRuntime';
-import { EMPTY_BACKLOG_DRAFT, type Drafts } from '../../store/drafts';
+import { useDraft, useRuntime, useStoreState } from '../../hooks/useRuntime';
+import { settleUnconfirmed } from '../../store/drafts';
 
-interface Reading {
-  check: TextCheck;
-  due: DueChoice | null;
-  phrase: string | null;
-}
+/** What the drafts can keep across a reload. */
+const MOST_PASTED = 60_000;
 
-export interface Capture extends Reading {
+export interface Capture {
   text: string;
+  entry: DueEntry;
+  hint: string | null;
   addedCount: number;
-  setText(text: string): void;
-  setDue(due: DueChoice | null): void;
   add(): void;
-}
-
-/** Words leave the title only when they are the due time on the chip. The time set last wins. */
-function readDraft(
-  { backlog, backlogDue, declinedPhrase }: Drafts,
-  now: Instant,
-): Reading {
-  const found = readDuePhrase(backlog, now);
-  const used = found?.phrase !== declinedPhrase ? found : null;
-  return {
-    check: checkTitle(used?.title ?? backlog),
-    due: used?.due ?? backlogDue,
-    phrase: found?.phrase ?? null,
-  };
+  /** False if it is not a list. */
+  paste(text: string): boolean;
 }
 
 export function useCapture(): Capture {
-  const { actions, drafts } = useRuntime();
-  const draft = useStore(drafts);
-  const now = useMinute();
-  const reading = useMemo(() => readDraft(draft, now), [draft, now]);
+  const { actions, drafts, services } = useRuntime();
+  const workspace = useStoreState((state) => state.workspace);
+  const [draft] = useDraft('thought');
+  const entry = useDueDraft(draft, (next) =>
+    drafts.setState((all) => ({ thought: next(all.thought) })),
+  );
   const [addedCount, setAddedCount] = useState(0);
+  const now = useMinute();
 
   async function add(): Promise<void> {
-    const taken = drafts.getState();
-    const { check, due } = readDraft(taken, Date.now());
-    if (!canSave(check.text, due, Date.now())) return;
+    const { thought, unconfirmed } = drafts.getState();
+    const { title, due = null } = meaningOf(thought);
+    if (!canSave(title, due, Date.now())) return;
 
-    // Emptied at once, so that the next thought can follow without a pause.
-    drafts.setState(EMPTY_BACKLOG_DRAFT);
+    // The field is emptied at once for the next thought, and this one is kept aside until it is stored.
+    const id = services.newId();
+    drafts.setState({
+      thought: EMPTY_DUE_DRAFT,
+      unconfirmed: [...unconfirmed, { id, draft: thought }],
+    });
     setAddedCount((count) => count + 1);
-    if (await actions.add(check.text, due)) return;
-    const { backlogDue, declinedPhrase } = taken;
-    drafts.setState(({ backlog }) => ({
-      backlogDue,
-      declinedPhrase,
-      backlog: [taken.backlog, backlog].filter(Boolean).join(' '),
-    }));
+    const isSaved = await actions.addAll([{ id, title, due }]);
+    drafts.setState((all) => settleUnconfirmed(all, id, isSaved));
+  }
+
+  function paste(text: string): boolean {
+    const lines = splitList(text);
+    if (lines.length < 2) return false;
+    const all = [
+      ...drafts.getState().pasted,
+      ...lines.map((line) => ({
+        text: line,
+        readAt: Date.now(),
+        chosen: null,
+      })),
+    ];
+    if (all.length > MOST_PASTED_LINES)
+      actions.refuse(
+        `That’s more than ${MOST_PASTED_LINES} lines. Paste fewer at a time.`,
+      );
+    else if (all.reduce((sum, line) => sum + line.text.length, 0) > MOST_PASTED)
+      actions.refuse(
+        'That’s too much text for a list of tasks. Paste less at a time.',
+      );
+    else drafts.setState({ pasted: all });
+    return true;
   }
 
   return {
-    ...reading,
-    text: draft.backlog,
+    text: draft.text,
+    entry,
+    hint: savingHint(workspace, entry.check.text, entry.due ?? null, now),
     addedCount,
-    setText: (backlog) =>
-      drafts.setState(
-        backlog ? { backlog } : { backlog, declinedPhrase: null },
-      ),
-    setDue: (backlogDue) =>
-      drafts.setState({ backlogDue, declinedPhrase: reading.phrase }),
     add: () => void add(),
+    paste,
   };
 }

@@ -4,7 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { DueLabel, useDueWords } from '../../components/DueLabel';
 import { TaskSummary } from '../../components/TaskSummary';
 import type { Task } from '../../domain/model/records';
-import { shownDueAt } from '../../domain/tasks/waiting';
+import { shownDueAt } from '../../domain/tasks/due';
 import { formatAgo, formatDuration } from '../../domain/time/durations';
 import { useClock } from '../../hooks/useClock';
 import { Text } from '../../ui/Text';

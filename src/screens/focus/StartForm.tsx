@@ -7,7 +7,12 @@ import { TitleField } from '../../components/entry/TitleField';
 import { useTaskEntry } from '../../components/entry/useTaskEntry';
 import { nextThings } from '../../domain/titles/suggestions';
 import { useMinute } from '../../hooks/useClock';
-import { useActions, useDraft, useStoreState } from '../../hooks/useRuntime';
+import {
+  useActions,
+  useDraft,
+  useRuntime,
+  useStoreState,
+} from '../../hooks/useRuntime';
 import { layout } from '../../theme/layout';
 import { size, space } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
@@ -32,11 +37,19 @@ export function StartForm({
     () => nextThings(workspace, history.titles, now),
     [workspace, history, now],
   );
-  const { field, list, isValid, start } = useTaskEntry({ whenEmpty });
+  const { drafts } = useRuntime();
+  const [value, setValue] = useDraft('task');
+  const { field, list, isValid, start } = useTaskEntry({
+    value,
+    readLatest: () => drafts.getState().task,
+    onChange: setValue,
+    onDone: () => setValue(''),
+    whenEmpty,
+  });
 
   // On a phone, the offer would keep the suggestions behind the keyboard.
-  function onChange(value: string): void {
-    field.onChange(value);
+  function onChange(typed: string): void {
+    field.onChange(typed);
     if (isSecondary) dropOffer();
   }
 

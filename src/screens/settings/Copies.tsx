@@ -1,15 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { countTasksWords } from '../../domain/titles/titles';
 import { useActions } from '../../hooks/useRuntime';
 import type { CheckedCopy } from '../../store/actions/data';
 import { layout } from '../../theme/layout';
 import { Button } from '../../ui/Button';
 import { Problem } from '../../ui/Problem';
 import { Confirm } from './Confirm';
-
-const tasks = (count: number) =>
-  `${count.toLocaleString()} ${count === 1 ? 'task' : 'tasks'}`;
 
 const mendedWords = (count: number) =>
   count > 0
@@ -57,7 +55,7 @@ export function Copies({ whileIdle }: { whileIdle: ReactNode }): ReactNode {
       {!copy && whileIdle}
       {copy && (
         <Confirm
-          warning={`This replaces everything here (${tasks(copy.tasksHere)}, their time and your settings) with the copy’s ${tasks(copy.records.tasks.length)}.${mendedWords(copy.mended)}`}
+          warning={`This replaces everything here (${countTasksWords(copy.tasksHere)}, their time and your settings) with the copy’s ${countTasksWords(copy.records.tasks.length)}.${mendedWords(copy.mended)}`}
           action="Replace"
           isDisabled={isBusy}
           onConfirm={() =>

@@ -3,16 +3,23 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DueChooser } from '../../components/due/DueChooser';
+import {
+  meaningOf,
+  retyped,
+  useDueDraft,
+} from '../../components/due/useDueDraft';
 import { NOTE_LABEL } from '../../components/entry/entryWords';
 import { TitleField } from '../../components/entry/TitleField';
 import { Sheet } from '../../components/Sheet';
-import type { DueChoice } from '../../domain/due/dueTimes';
+import type { DueDraft } from '../../domain/due/draft';
 import { isCurrent, type Task } from '../../domain/model/records';
 import { findTask } from '../../domain/model/workspace';
+import { shownDueAt } from '../../domain/tasks/due';
 import { canSave } from '../../domain/tasks/editing';
-import { shownDueAt } from '../../domain/tasks/waiting';
+import { placeWords } from '../../domain/tasks/saving';
+import { findNearTwin } from '../../domain/titles/namesakes';
 import { checkNote, checkTitle } from '../../domain/titles/titles';
-import { useActions } from '../../hooks/useRuntime';
+import { useActions, useStoreState } from '../../hooks/useRuntime';
 import { useSheetTask } from '../../hooks/useSheetTask';
 import { layout } from '../../theme/layout';
 import { Button } from '../../ui/Button';
@@ -25,21 +32,30 @@ function TaskEditForm({
   close: () => void;
 }): ReactNode {
   const { edit, finish, remove, moveToBacklog } = useActions();
-  const [title, setTitle] = useState(task.title);
+  const workspace = useStoreState((state) => state.workspace);
   const [note, setNote] = useState<string>();
-  const [due, setDue] = useState<DueChoice | null>();
-  const dueAt = shownDueAt(task);
-  const storedDue = dueAt === null ? null : { at: dueAt };
   const noteCheck = checkNote(note ?? task.note ?? '');
-  const isValid = checkTitle(title).isValid && noteCheck.isValid;
+  // Time words that the title already has are part of its name.
+  const [draft, setDraft] = useState<DueDraft>(() => {
+    const stored = { text: task.title, readAt: Date.now(), chosen: null };
+    return { ...stored, chosen: { phrase: meaningOf(stored).phrase } };
+  });
+  const entry = useDueDraft(draft, setDraft);
+  const takesReminder = !isCurrent(task);
+  const check = takesReminder ? entry.check : checkTitle(draft.text);
+  const isValid = check.isValid && noteCheck.isValid;
   const hasUnsaved =
-    title !== task.title || note !== undefined || due !== undefined;
+    draft.text !== task.title || note !== undefined || entry.due !== undefined;
+  const nearTwin = findNearTwin(workspace, check.text);
 
-  async function store(typed = title): Promise<boolean> {
+  async function store(typed = draft.text): Promise<boolean> {
+    const { title, due } = takesReminder
+      ? meaningOf(retyped(draft, typed))
+      : { title: typed, due: undefined };
     return (
-      canSave(typed, due, Date.now()) &&
+      canSave(title, due, Date.now()) &&
       noteCheck.isValid &&
-      edit(task.id, { title: typed, note, due })
+      edit(task.id, { title, note, due })
     );
   }
   const save = async (typed?: string) => (await store(typed)) && close();
@@ -50,16 +66,22 @@ function TaskEditForm({
     <Sheet name="Edit task" hasUnsaved={hasUnsaved} onClose={close}>
       <TitleField
         label="Title"
-        value={title}
-        onChange={setTitle}
+        value={draft.text}
+        check={check}
+        hint={
+          nearTwin && nearTwin !== task
+            ? `“${nearTwin.title}” is already ${placeWords(nearTwin)}.`
+            : null
+        }
+        onChange={entry.setText}
         onSubmit={save}
         focusOn
       />
-      {!isCurrent(task) && (
+      {takesReminder && (
         <DueChooser
-          due={due === undefined ? storedDue : due}
-          isStored={due === undefined}
-          onChange={setDue}
+          entry={entry}
+          storedAt={shownDueAt(task)}
+          onSubmit={() => save()}
         />
       )}
       {(task.firstStartedAt !== null || task.note) && (
@@ -76,7 +98,7 @@ function TaskEditForm({
         kind="primary"
         size="large"
         disabled={!isValid}
-        onPress={() => save(title)}
+        onPress={() => save()}
       />
       <View style={layout.wrappingRow}>
         <Button

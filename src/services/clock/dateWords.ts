@@ -78,3 +78,13 @@ export function formatDayAndTime(at: Instant, now: Instant): string {
   const day = nearDay(at, now);
   return day ? `${day} ${formatTime(at)}` : formatDateTime(at, now);
 }
+
+/** Whether the locale reads 3/4 as the third of April. */
+export function isDayFirst(): boolean {
+  const written = format(Date.UTC(2000, 10, 22, 12), {
+    day: 'numeric',
+    month: 'numeric',
+    numberingSystem: 'latn',
+  });
+  return written.indexOf('2') < written.indexOf('11');
+}
