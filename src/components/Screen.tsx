@@ -96,5 +96,5 @@ export function Screen({
 const styles = StyleSheet.create({
   shortHeader: { minHeight: size.target },
   header: { minHeight: size.bar, paddingTop: space.sm },
-  foot: { maxHeight: '62%' },
+  foot: { maxHeight: '56%' },
 });

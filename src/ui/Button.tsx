@@ -64,6 +64,7 @@ export function Button({
         styles[kind],
         styles[size],
         hasGlow && styles.glow,
+        isCompact && kind === 'ghost' && styles.close,
         !label && styles.round,
         style,
       ]}
@@ -99,6 +100,7 @@ const styles = StyleSheet.create({
     borderWidth: sizes.hairline,
     borderColor: color.clear,
   },
+  close: { paddingHorizontal: space.sm },
   round: { paddingHorizontal: 0 },
   glow: { boxShadow: glow.accent },
   small: { minHeight: sizes.target },

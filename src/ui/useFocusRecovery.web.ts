@@ -8,7 +8,10 @@ function neighbourOf(control: Element): HTMLElement | null | undefined {
   const rows = all('[data-row]');
   const index = rows.findIndex((row) => row.contains(control));
   if (index < 0) return null;
-  return (rows[index + 1] ?? rows[index - 1])?.querySelector('button');
+  return (rows[index + 1] ?? rows[index - 1])?.querySelector<HTMLElement>(
+    // The row's title, so that a second Enter finishes or deletes nothing.
+    'button[aria-describedby]',
+  );
 }
 
 /** A page drops focus when the focused control goes. This hands it to a place that `ui/focusMarks` marks. */
