@@ -91,7 +91,6 @@ const PHRASES = rows(`
   Dinner tomorrow at 8 | Dinner @ 01-07 20:00
   Call bank tomorrow 3pm please | Call bank @ 01-07 15:00
   Stretch in an hour or so | Stretch @ 01-06 15:00
-  Take 2 pills in 4 hours | Take 2 pills @ 01-06 18:00
   Invoice on monday next week | Invoice @ 01-11 09:00
   Invoice friday next week at 3pm | Invoice @ 01-15 15:00
   Invoice next week on friday | Invoice @ 01-15 09:00
@@ -105,7 +104,7 @@ const PHRASES = rows(`
   Plan the week tomorrow | Plan the week @ 01-07 09:00
   Cancel that unused subscription on Friday | Cancel that unused subscription @ 01-08 09:00
   Tell Sam I said hi on Friday | Tell Sam I said hi @ 01-08 09:00
-  Print 10 pages in 5 min | Print 10 pages @ 01-06 14:05
+  Move the car in 1h30 | Move the car @ 01-06 15:30
   Buy breakfast cereal at 5 | Buy breakfast cereal @ 01-06 17:00
   Wake the baby at 3 | Wake the baby @ 01-06 15:00
   Buy drinks tomorrow at 9 | Buy drinks @ 01-07 09:00
@@ -197,6 +196,10 @@ test.each(
   Dentist Fri 14 Jan | 01-14 09:00
   Call Sam today or tomorrow | 01-06 15:00
   Fix what broke on Tuesday | 01-12 09:00
+  Read John 3:16 | 01-06 15:16
+  Shop for Black Friday | 01-08 09:00
+  Run 5k in 30 minutes | 01-06 14:30
+  Take 2 pills in 4 hours | 01-06 18:00
 `),
 )('"%s" is offered, with its title whole', (typed, expected) => {
   expect(reading(typed)).toMatchObject({ outcome: 'offered', title: typed });
@@ -213,8 +216,8 @@ test.each(
   list(`
   Sit in the sun · Call May · Fix sat nav · Move the monitor · Wait a second · Do it now
   Run for 20 minutes · Order a 5m cable · Read 1984 · Read chapters 3-5 · Release 2.10 · Add 1/2 cup
-  Review notes from yesterday · tomorrow · tomorrow at 5pm · Read John 3:16 · Shop for Black Friday
-  Tidy up in a bit · Run 5k in 30 minutes · Tea in 0 minutes · Sing at 25:00 · Look at 3
+  Review notes from yesterday · tomorrow · tomorrow at 5pm
+  Tidy up in a bit · Tea in 0 minutes · Sing at 25:00 · Look at 3
 `),
 )('"%s" is all title, and says nothing', (typed) =>
   expect(reading(typed)).toEqual({ outcome: 'nothing', remark: null }),

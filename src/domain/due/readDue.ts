@@ -1,17 +1,15 @@
 import { cleanText, TITLE_LIMIT } from '../titles/titles';
 import { readDays } from './phrases/days';
-import { judge } from './phrases/doubts';
-import { findMentions, type Mention } from './phrases/mentions';
+import { isSure } from './phrases/doubts';
+import { findMentions } from './phrases/mentions';
 import { readTimes } from './phrases/times';
-import { splitWords, type Word } from './phrases/words';
+import { join, splitWords } from './phrases/words';
 import type { DueReading, ReadingContext } from './reading';
 
 /** Room for a title of two-unit characters, and a phrase. */
 const LONGEST_TEXT = 2 * TITLE_LIMIT + 80;
-/** More than this is a timetable, and slow to judge. */
-const MOST_MENTIONS = 8;
 const REQUEST =
-  /^(?:(?:hey|please|(?:can|could) you),? )*(?:remind me|(?:set|add|create|make)(?: up)?(?: a)? reminder)[,:]? (?:(?:to|about|of|that|for)(?: |$))?/i;
+  /^(?:(?:hey|please|(?:can|could) you),? )*(?:remind me|(?:set|add|create|make)(?: up)?(?: a)? reminder)[,:]? (?:(?:to|about|of|that|for)(?: |$))?|[ ,;:–—-]+$/gi;
 const REPEATS =
   /\b(?:every|each) (?:other )?(?:day|week|month|year|morning|evening|night|\d|(?:mon|tue|wed|thu|fri|sat|sun)(?:\w*day)?\b)|\b(?:everyday|(?:mon|tues|wednes|thurs|fri|satur|sun|week)days)\b|\b(?:daily|weekly)(?: (?:at|on|reminder)\b|$)/i;
 /** "An hour before the 5pm train". */
@@ -22,49 +20,35 @@ const nothing = (why?: string): DueReading => ({
   remark: why ? `No reminder set: ${why}.` : null,
 });
 
-function cutOut(
-  words: Word[],
-  mentions: Mention[],
-): [title: string, phrase: string] {
-  const [title, phrase]: [string[], string[]] = [[], []];
-  words.forEach(({ typed }, index) => {
-    const isCut = mentions.some(({ from, to }) => from <= index && index < to);
-    (isCut ? phrase : title).push(typed);
-  });
-  const rest = title.join(' ').replace(/[ ,;:–—-]+$/, '');
-  return [cleanText(rest.replace(REQUEST, '')), phrase.join(' ')];
-}
-
 /** Reads a reminder time from anywhere in what was typed. */
 export function readDue(typed: string, context: ReadingContext): DueReading {
   if (typed.length > LONGEST_TEXT) return nothing();
   const text = cleanText(typed);
   const words = splitWords(text);
   const all = findMentions(words, context.now);
-  if (all.length > MOST_MENTIONS) return nothing();
-  const verdicts = all.map((mention) => judge(mention, all, words));
-  const sure = all.filter((_, index) => verdicts[index] === 'sure');
+  const sure = all.filter((mention) => isSure(mention, all, words));
   // "Monday slides" stays in the title beside a plain day, but "in March at 5pm" is one time.
-  const doubtful = all.filter(
-    ({ kind }, index) =>
-      verdicts[index] === 'doubtful' &&
-      !sure.some((each) => each.kind === kind || each.kind === 'length'),
-  );
+  const doubtful = all
+    .filter((mention) => isSure(mention, all, words) === false)
+    .filter(
+      ({ kind }) => !sure.some((each) => [kind, 'length'].includes(each.kind)),
+    );
   const used = [...sure, ...doubtful];
-  const [title, phrase] = cutOut(words, used);
+  const cut = used.flatMap(({ from, to }) => words.slice(from, to));
+  const phrase = join(cut, 'typed');
+  const kept = words.filter((word) => !cut.includes(word));
+  const title = cleanText(join(kept, 'typed').replace(REQUEST, ''));
   if (!title || !phrase) return nothing();
 
-  const ofKind = (kind: Mention['kind']): Mention[] =>
-    used.filter((each) => each.kind === kind);
+  const ofKind = (kind: string) => used.filter((each) => each.kind === kind);
   const { days, isPlain } = readDays(ofKind('day'), context);
-  const inMs = ofKind('length')[0]?.start.get('millisecond');
-  if (inMs === 0) return nothing();
+  const inMs = Number(ofKind('length')[0]?.start.date()) - context.now;
+  if (inMs <= 0) return nothing();
   const [due, other = null] = inMs
     ? [{ inMs }]
     : readTimes(used, days, title, context.now).map((at) => ({ at }));
-  if (!due && sure.length === 0) return nothing();
-  if (!due)
-    return nothing(days[0] ? 'that time has passed' : 'there is no such day');
+  const why = days[0] ? 'that time has passed' : 'there is no such day';
+  if (!due) return nothing(sure[0] && why);
 
   const isOneTime =
     (inMs ? used : ofKind('clock')).length <= 1 && !OFFSET.test(text);

@@ -1,126 +1,68 @@
 import type { Mention } from './mentions';
-import type { Word } from './words';
+import { join, type Word } from './words';
 
-type Verdict = 'sure' | 'doubtful' | 'ordinary';
-
-/**
- * The first rule to match decides, and with none a mention is sure. Rules see
- * "call mum DAY [at 5]. about it": the mention is in brackets, a full stop shows
- * that it ends its clause, and the words of other mentions are their kind.
- */
-const RULES: Record<Mention['kind'], [Verdict, RegExp][]> = {
-  length: [
-    // "Run 5k in 30 minutes" is a pace.
-    [
-      'ordinary',
-      /^(?:run|walk|row|swim|write|do) (?:\d|an mile)\S*(?: \S+)? \[/,
-    ],
-    ['doubtful', /few .*\]|\] of /],
-  ],
-  part: [
-    ['sure', /(?:DAY|CLOCK|every) \[|this \w+\]|\[on the \w+\]\. DAY/],
-    ['sure', /\[(?:.*in the|by|at|before) .*\]\.|^\[in the|(?:eod|cob)\]\./],
-    ['ordinary', /./],
-  ],
-  clock: [
-    ['doubtful', /\] (?:[ecmp][sd]?t|gmt|utc|bst)\b|yesterday \[/],
-    ['sure', /(?:remind me|reminder|alarm) \[(?!about)|DAY \[\d+[.:]\d\d\]/],
-    // Amounts: "for 4", "2.10", "4 to 9", "set it at 20", "by 5", "at 10 Elm Road".
-    ['ordinary', /\[(?:for |from |about )?[\d. h–-]+(?:to \d+)?(?<!\dh\d\d)\]/],
-    [
-      'doubtful',
-      /^(?:set|cap|keep|price|sell|bake) (?!.*(?:DAY|remind|alarm)).*\[at \d+\]\./,
-    ],
-    [
-      'sure',
-      /^\[at |DAY \[\D.*\]\.|DAY \[at |\[\D.*\]\. DAY|remind.*\[\D.*\]\./,
-    ],
-    [
-      'doubtful',
-      /\[(?:by|before|after) \d+\]\.|(?=.*(?:DAY|remind))^.*\[at [\d. ]+\] /,
-    ],
-    ['ordinary', /\[\D+ [\d. h]+\] /],
-    // "John 3:16", "High Noon".
-    ['sure', /DAY \[|\]\. DAY/],
-    ['ordinary', /^(?:read|study) .*\[\d+:\d\d\]/],
-    ['ordinary', /\[(?:(?:[1-9]|1[0-2]):(?!00|15|30|45)\d+|noon|mid\w+)\]/],
-    // "The 3pm call", unless a reminder is asked for and has no other time.
-    [
-      'sure',
-      /^\[|\[(?:at|by|before|after|for|from|around|due) |^(?!.*CLOCK).*remind/,
-    ],
-    ['doubtful', /\b(?:the|my|our|to|until|till|of) \[|\] /],
-  ],
-  day: [
-    // A month alone, and "sat", "3rd" and "1/2", are ordinary words until something marks them.
-    [
-      'doubtful',
-      /\[(?:for|in|by|before) (?:jan|feb|mar|apr|may|ju|aug|sep|oct|nov|dec)[a-z]*(?: \d{4})?\]\./,
-    ],
-    [
-      'ordinary',
-      /\[(?:\w+ )*(?<!\d\w* (?:of )?)(?:jan|feb|mar|apr|may|ju|aug|sep|oct|nov|dec)[a-z]*(?: \d{4})?\]|the (?:sun|sat)\]|\[in (?:sun|\d+[a-z]{2}(?<!hr))\]/,
-    ],
-    ['doubtful', /few .*\]|\[this week\]/],
-    [
-      'sure',
-      /(?:remind me|reminder|CLOCK) \[|PART \[of |\]\. CLOCK|DAY \[\d|\[\w+\]\.? (?:DAY|PART\W*$)/,
-    ],
-    [
-      'ordinary',
-      /\[(?:mon|tue|wed|sat|sun|weekend|\d+[a-z]{2})\]|.\[(?:\w+ )*(?:\d+[a-z]{2}|\d+\/\d+|weekend|sun)\] /,
-    ],
-    // "Notes from Friday", "Black Friday", "what broke on Tuesday".
-    [
-      'ordinary',
-      /^(?!.*CLOCK).*\b(?:from|of|since|was|black|good|cyber|easter|palm|ash|shrove|taco) \[(?!on|by|in|due)/,
-    ],
-    [
-      'doubtful',
-      /\b(?:what|who|i|we|you|they) (?:\w+[^e ]ed|agreed|broke|met|sent) \[(?:on )?(?!to)\w+day\]/,
-    ],
-    // "Slides for Monday", "Monday slides".
-    ['sure', /remind.*\[for |\[(?:on|by|before|due|in|at|over|an|1th) /],
-    [
-      'doubtful',
-      /\[for |\b(?:the|my|our|your|to|about|until|till|from|of) \[(?!to)/,
-    ],
-    ['sure', /\[(?:\w+ )*(?:to|this |next )|^\[.*\d.*\]|\]\./],
-    ['doubtful', /./],
-  ],
-};
-
-/** Words that start a new clause, so that the time before them describes nothing. */
+/** Also an ordinary word or number: "sat", "morning", "3rd", "2.10", "3-5". */
+const EVERYDAY =
+  /^(?:sat|sun|wed|weekend|\w+ing|afternoon|night|lunchtime|(?:from )?[\d. –-]{1,9}(?:to \d+|st|[nr]d|th)?)$/;
+const COUNTS_AHEAD = /^(?:in|within|after|next) (?!the )|from now/;
+/** The text asks for a reminder, so a time in it is not what the task is about. */
+const ASKS = /remind|alarm|alert|notif|calend|schedule|appointment/;
+/** After one of these, a time describes something: "the 3pm call", "notes from Friday". */
+const DESCRIBES = /\b(?:the|an|my|y?our|to|about|until|from|of|since|was)$/;
+/** These start a new clause, so the time before them describes nothing. */
 const NEW_CLAUSE =
-  /^(?:|DAY|CLOCK|LENGTH|to|at|on|in|for|from|with|about|re|and|or|so|if|when|that|because|before|after|until|by|i|i'm|we|my|the|an|is|please|thanks|remind|call|ring|email|text|buy|pay|send|get|take|pick|book|go|meet|check|submit)$/;
+  /^(?:$|(?:to|at|on|in|for|from|with|about|re|and|or|so|if|as|when|that|because|before|after|until|by|i|we|my|the|an|is|every|please|remind)\b)/;
 
-/** "Watch Freaky Friday", "Friday's agenda": only the typed words show these. */
-const NAMES_SOMETHING =
-  /^(?:[Rr]ead|[Ww]atch) .*[A-Z]\S* (?:in \d+ )?[A-Z][a-z]+$|['’]s$/;
-
-export function judge(
-  mention: Mention,
+/** The one step that decides whether a mention is the reminder's time, by its place in the sentence. Null means that it is no time at all. */
+export function isSure(
+  { kind, start, lead, text, from, to }: Mention,
   all: Mention[],
   words: Word[],
-): Verdict {
-  const { kind, lead, text, from, to } = mention;
-  const typed = words.slice(0, to).map((word) => word.typed);
-  if (NAMES_SOMETHING.test(typed.join(' '))) return 'doubtful';
-  const seen = words.map(
-    ({ plain }, index) =>
-      all
-        .find((each) => each.from <= index && index < each.to)
-        ?.kind.toUpperCase() ?? plain,
+): boolean | null {
+  const before = join(words.slice(0, from), 'plain');
+  const after = join(words.slice(to), 'plain');
+  const typed = join(words.slice(0, to), 'typed');
+  const isAsked = ASKS.test(before + after);
+  const next = all.find(
+    (other) => other.from === to && other.kind !== 'length',
   );
-  // "Saturday night" ends a clause, and "Saturday Night Live" does not.
-  const end =
-    all.find((each) => each.from === to && each.kind === 'part')?.to ?? to;
-  const endsClause =
-    NEW_CLAUSE.test(seen[end] ?? '') ||
-    /[,;:.)–—-]$/.test(words[end - 1]?.typed ?? '');
-  const marked = `[${lead}${text}]${endsClause ? '.' : ''}`;
-  const sentence = [...seen.slice(0, from), marked, ...seen.slice(to)].join(
-    ' ',
+  const leadsOn = next !== undefined && isSure(next, all, words) !== null;
+  const isPaired = leadsOn || all.some((other) => other.to === from);
+  const opens = /^$|\b(?:me|reminder|alarm)$/.test(before);
+  const closes = leadsOn || NEW_CLAUSE.test(after) || /[,;:.)–—-]$/.test(typed);
+  const isExact = kind === 'clock' && !EVERYDAY.test(text);
+  const isMarked = /^for/.test(lead) ? isAsked || isPaired || isExact : !!lead;
+  // "Black Friday", "John 3:16", "Around the World in 80 Days".
+  const isName = / [A-Z]\w+ (?:(?:in \d+ )?[A-Z][a-z]+|\d:\d\d)$/.test(typed);
+
+  if (start.tags().has('result/relativeDate')) {
+    if (!COUNTS_AHEAD.test(text) && !(opens && isMarked)) return null;
+    // Beside an amount it may be a pace: "Run 5k in 30 minutes".
+    const isPace = !isAsked && !isPaired && /\d\S*(?: \S+)?$/.test(before);
+    return !isPace && !isName && !/few|an day|\|of /.test(`${text}|${after}`);
+  }
+  // A month alone may be a name, and "1/2" an amount.
+  if (kind === 'day' && !start.isCertain('day') && !start.isCertain('weekday'))
+    return lead && closes ? false : null;
+  if (!closes && !opens && text.includes('/')) return null;
+  if (EVERYDAY.test(text)) {
+    if (kind === 'day' && /^in|the s/.test(lead + text)) return null;
+    if (!lead && !(closes && isPaired)) return opens && next ? false : null;
+    if (!closes && !opens && !isPaired) return isAsked ? false : null;
+    // "Set the oven at 20" is a level.
+    const isLevel = /^(?:set|cap) /.test(before) || !/at/.test(lead);
+    if (kind === 'clock') return lead ? isAsked || !isLevel : null;
+  }
+  // More of the time than is understood, or a day in a clause of its own: "what broke on Tuesday".
+  if (/^(?:\d\d?$|(?:[ecmp][sd]?t|gmt|utc|bst)\b)/.test(after)) return false;
+  if (isMarked) return !/\bwh(?:at|o) \w+ on $/.test(`${before} ${lead}`);
+
+  if (lead || /['’]s$/.test(typed) || (isName && !isPaired)) return false;
+  if (leadsOn || /^(?:to|this |next )/.test(text)) return true;
+  if (DESCRIBES.test(before)) return false;
+  return (
+    isPaired ||
+    closes ||
+    (opens ? isAsked || /\d/.test(text) : isAsked && isExact)
   );
-  return RULES[kind].find(([, rule]) => rule.test(sentence))?.[0] ?? 'sure';
 }

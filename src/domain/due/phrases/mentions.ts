@@ -1,20 +1,14 @@
-import {
-  casual,
-  Chrono,
-  type ParsedResult,
-  type Refiner,
-} from 'chrono-node/en';
+import { casual, Chrono } from 'chrono-node/en';
+import type { Parser, ParsingComponents, Refiner } from 'chrono-node/en';
 
-import { parsersFor } from './parsers';
-import type { Word } from './words';
-
-type Kind = 'day' | 'clock' | 'part' | 'length';
+import { PART_OF_DAY_HOURS } from '../dueTimes';
+import { join, type Word } from './words';
 
 /** Words that may name a time, or one half of one. */
 export interface Mention {
-  kind: Kind;
-  start: ParsedResult['start'];
-  /** The plain words that lead in, such as "by the ", and those that follow them. */
+  kind: 'day' | 'clock' | 'part' | 'length';
+  start: ParsingComponents;
+  /** The words that lead in, such as "by the ". */
   lead: string;
   text: string;
   /** Its first word and the one after its last, by position. */
@@ -22,61 +16,83 @@ export interface Mention {
   to: number;
 }
 
-// "By" belongs to the verb in "stop by", and "on" never goes with "tomorrow".
-const LEADS: Record<Kind | 'nearDay', RegExp> = {
-  nearDay:
-    /\b(?:due )?(?:(?<!(?:stop|drop|swing|pop|come) )by |before |for )?(?:later |early |sometime |1th thing |(?:the )?day after |(?:in )?(?:an|\d) weeks? (?:from )?)?$/,
-  day: /\b(?:due )?(?:(?:in )?(?:an|\d) weeks? (?:on|from) |(?:on|by|before|for|in|at|over|(?<=ning |noon |night )of) (?:the )?)?(?:1th thing |(?:this )?coming )?$/,
-  clock:
-    /\b(?:due )?(?:(?<!look(?:ing)? )at |by |before |after |for |from )?(?:about |around )?$/,
-  part: /\b(?:(?:by|at|before|for) (?:the )?|(?:1th thing )?[io]n the )?(?:(?:later )?this )?$/,
-  length: /\b(?:for )?$/,
-};
+const HOURS = { ...PART_OF_DAY_HOURS, eod: 17, midnight: 24 };
 
-const TRAIL = /^ (?:or so|sharp)(?= |$)|^ (?:please|pls)$/;
-const NEVER_DUE =
-  /^(?:now|yesterday|last (?!day)|past|weekday|in an day$|next (?!week|month|year|\w+day|mon|tue|wed|thu|fri|sat|sun))|(?:last|past) week/;
+const parser = (
+  pattern: RegExp,
+  read: (groups: string[]) => ReturnType<Parser['extract']>,
+): Parser => ({ pattern: () => pattern, extract: (_, match) => read(match) });
 
-/** Leaves out "Monday's", "monday.com" and "£4.50", and chrono-node's own prepositions. */
+/** What chrono-node lacks. Of equal matches the first wins, so these come before its own. */
+const OUR_PARSERS = [
+  // "Half past 5", "quarter to 6", "half 5".
+  parser(
+    /\b(?:at )?(?:an )?(half|quarter|(?<=at )(?:5|10|20|25))(?: (past|after|to)|(?<=half)) (1[0-2]|[1-9])(?: ?[ap]m)?\b/,
+    ([, amount, side, hour]) => {
+      const minute = Number(amount) || (amount === 'half' ? 30 : 15);
+      return side === 'to'
+        ? { hour: Number(hour) - 1 || 12, minute: 60 - minute }
+        : { hour: Number(hour), minute };
+    },
+  ),
+  // "17h30", "at 1745", "at five thirty", "by 5".
+  parser(
+    /\b(?:at |(?<=\b(?:by|for|around|about|before) )|(?<!in )(?=\d\d?(?:h\d\d| \d\d ?[ap]m)))(2[0-3]|[01]?\d)(?:(?:h| |(?<=\d\d))([0-5]\d)|h)?(?: ?[ap]m)?\b/,
+    ([, hour, minute = 0]) => ({ hour: Number(hour), minute: Number(minute) }),
+  ),
+  parser(
+    /\b(?:12 |this )?(morning|(?:after)?noon|midday|lunchtime|eod|evening|(?:mid)?night)\b/,
+    ([, name]) => ({ hour: HOURS[name as keyof typeof HOURS] ?? 12 }),
+  ),
+  parser(/\b([1-3]?\d)(?:st|[nr]d|th)\b(?! thing)/, ([, day]) => ({
+    day: Number(day),
+  })),
+];
+
+/** Leaves out "monday.com" and "£4.50". */
 const wholeWords: Refiner = {
   refine: ({ text }, results) =>
-    results
-      .filter((result) => {
-        const words = result.text.replace(/^ ?(?:on|at|from) /, '').trim();
-        result.index += result.text.indexOf(words);
-        result.text = words;
-        return ` ${text} `.startsWith(` ${words} `, result.index);
-      })
-      .sort((a, b) => a.index - b.index),
+    results.filter((result) => {
+      result.index += result.text.search(/\S/);
+      result.text = result.text.trim();
+      return ` ${text} `.startsWith(` ${result.text} `, result.index);
+    }),
 };
-/** chrono-node's second refiner keeps the longest of results that overlap. */
-const REFINERS = [wholeWords, ...casual.refiners.slice(1, 2)];
 
-function kindOf({ start, text }: ParsedResult): Kind {
-  if (!start.isCertain('hour'))
-    return start.isCertain('millisecond') ? 'length' : 'day';
-  return /\d|^(?:noon|mid)/.test(text) ? 'clock' : 'part';
-}
+// "Ago" and "henceforth" name no reminder, and each of those patterns takes 100 ms to compile.
+const isWanted = (each: Parser) =>
+  !/ago|henceforth/.test(each.pattern({ option: {} } as never).source);
+
+const chrono = new Chrono({
+  parsers: [...OUR_PARSERS, ...casual.parsers.filter(isWanted)],
+  // Its second refiner keeps the longest of results that overlap.
+  refiners: [wholeWords, ...casual.refiners.slice(1, 2)],
+});
+
+// "By" belongs to the verb in "stop by", and "on" never goes with "tomorrow". The bar marks the mention's start.
+const LEAD =
+  /\b(?:due )?(?:(?:(?<!(?:stop|drop|swing|pop|come) )by|before|for|(?<=ning |noon |night )of|(?:on|in|over|(?<!look )at)(?! \|(?:to|in )))(?: the)? )?(?:later |early |about |around |1th thing (?:in the |on )?|(?:this )?coming |(?:the )?day after |(?:an|\d) weeks? (?:on |from |(?=\|to)))?(?=\|)/;
+const TRAIL =
+  /^ (?:from now|of (?:the|this|next) month|or so|sharp)\b|^ (?:please|pls)$/;
+const NEVER_DUE = /^(?:now|yesterday|weekday|last (?!day)|past)|last week/;
 
 const wordCount = (text: string): number => text.split(' ').length - 1;
 
 export function findMentions(words: Word[], now: number): Mention[] {
-  const plain = words.map((word) => word.plain).join(' ');
-  const parsers = parsersFor(plain);
-  if (parsers.length === 0) return [];
-  return new Chrono({ parsers, refiners: REFINERS })
-    .parse(plain, new Date(now))
-    .map((found) => {
-      const { index, text, start } = found;
-      const kind = kindOf(found);
-      const leads = LEADS[/^(?:to|next |in )/.test(text) ? 'nearDay' : kind];
-      const lead = leads.exec(plain.slice(0, index))?.[0] ?? '';
-      const trail = TRAIL.exec(plain.slice(index + text.length))?.[0] ?? '';
-      const from = wordCount(plain.slice(0, index - lead.length));
-      const to = from + wordCount(`${lead}${text}${trail} `);
-      return { kind, start, lead, text, from, to };
-    })
-    .filter(
-      ({ lead, text }) => !NEVER_DUE.test(text) && !/^\d+$/.test(lead + text),
-    );
+  const plain = join(words, 'plain');
+  const results = chrono.parse(plain, new Date(now), { forwardDate: true });
+  return results.flatMap((found) => {
+    const start = found.start as ParsingComponents;
+    const own = found.text.replace(/^(?:on|at|for) /, '');
+    const end = found.index + found.text.length;
+    const before = plain.slice(0, end - own.length);
+    const lead = LEAD.exec(`${before}|${own}`)?.[0] ?? '';
+    const text = own + (TRAIL.exec(plain.slice(end))?.[0] ?? '');
+    const from = wordCount(before) - wordCount(lead);
+    const to = from + wordCount(`${lead}${text} `);
+    let kind: Mention['kind'] = /\d|\bnoon|mid/.test(text) ? 'clock' : 'part';
+    if (!start.isCertain('hour')) kind = 'day';
+    if (start.tags().has('result/relativeDateAndTime')) kind = 'length';
+    return NEVER_DUE.test(text) ? [] : { kind, start, lead, text, from, to };
+  });
 }

@@ -27,8 +27,7 @@ export function readTimes(
   const hour =
     clock?.start.get('hour') ?? partHour ?? PART_OF_DAY_HOURS.morning;
   const minute = clock?.start.get('minute') ?? 0;
-  const isTodayOnly =
-    !day && part && /this|eod|cob|end/.test(part.lead + part.text);
+  const isTodayOnly = !day && part && /this|eod/.test(part.text);
   const next = (hours: number): Instant[] =>
     (isTodayOnly ? [now] : days)
       .map((each) => resolveDue({ at: atTimeOfDay(each, hours, minute) }, now))
@@ -48,7 +47,9 @@ export function readTimes(
   const isExact =
     hour > 12 || /^0|[ap]m\b|noon|mid|morning|\dh/.test(clock.text);
   if (isNight && (isExact ? hour : am) < NIGHT_ENDS) return next(am + 24);
-  if (isExact) return next(hour);
+  // Our own parsers leave "am" and "pm" to be read here.
+  const said = !clock.start.isCertain('meridiem') && /[ap]m/.exec(clock.text);
+  if (isExact) return next(said ? (said[0] === 'am' ? am : pm) : hour);
   if (partHour !== null) return next(partHour < 12 && hour < 12 ? am : pm);
 
   const [[morning = Infinity], [afternoon = Infinity]] = [next(am), next(pm)];
