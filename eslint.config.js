@@ -68,5 +68,9 @@ module.exports = defineConfig([
     files: ['*.js', '**/*.mjs', 'plugins/**', '__tests__/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
+  {
+    files: ['public/*.js'],
+    languageOptions: { globals: globals.serviceworker },
+  },
   { files: ['**/*.mjs'], rules: { 'no-console': 'off' } },
 ]);

@@ -13,6 +13,8 @@ export default defineConfig({
   use: {
     baseURL: `http://127.0.0.1:${PORT}`,
     launchOptions,
+    // Only the tests of offline use need it, and it would hide a page's requests from the others.
+    serviceWorkers: 'block',
     actionTimeout: 10_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',

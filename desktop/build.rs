@@ -3,6 +3,8 @@ use tauri_build::{AppManifest, Attributes};
 // Naming the commands puts each one behind a permission in capabilities/.
 const COMMANDS: &[&str] = &[
     "sql_open",
+    "sql_close",
+    "sql_backup",
     "sql_exec",
     "sql_query",
     "set_tray_title",

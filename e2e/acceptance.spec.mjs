@@ -126,7 +126,7 @@ test('check 12: a copy is saved, all data deleted, and the copy restored', async
     for await (const folder of (
       await navigator.storage.getDirectory()
     ).values()) {
-      for await (const file of folder.values())
+      for await (const file of folder.values?.() ?? [folder])
         text += await (await file.getFile()).text();
     }
     return text;

@@ -87,7 +87,7 @@ test('blocked storage is explained', async ({ app, page }) => {
     });
   });
   await page.reload();
-  await app.isOn('Couldn’t open your data');
+  await app.isOn('This browser can’t keep your data');
 });
 
 test('a busy port is a clear error', ({ baseURL }) => {

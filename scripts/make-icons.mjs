@@ -14,6 +14,8 @@ const ICONS = [
     96,
     `${BARE} #mark { scale: 1.3 } #mark * { stroke: white }`,
   ],
+  ['public/icon-192.png', 192, ''],
+  ['public/icon-512.png', 512, ''],
   ['desktop/icons/icon.png', 512, ROUNDED],
   ['desktop/icons/128x128.png', 128, ROUNDED],
   [

@@ -106,17 +106,17 @@ test('a copy moves to another phone, with the running task paused and reminders 
   expect(next.pendingBodies()).toEqual(['Taxes']);
 });
 
-test('a file over 100 MB is refused without being read', async () => {
+test('a file over 500 MB is refused without being read', async () => {
   const device = await openApp();
   await press('Settings');
   device.fileToPick = {
-    size: 101 * 1024 * 1024,
+    size: 501 * 1024 * 1024,
     read: jest.fn(),
     release: jest.fn(),
   };
   await press('Restore a copy');
   expect(
-    screen.getByText(/over 100 MB.*Nothing was changed/),
+    screen.getByText(/over 500 MB.*Nothing was changed/),
   ).toBeOnTheScreen();
   expect(device.fileToPick.read).not.toHaveBeenCalled();
   expect(device.fileToPick.release).toHaveBeenCalled();

@@ -48,7 +48,7 @@ function createDesktop() {
     'plugin:event|listen': (listener) => listeners.push(listener),
     'plugin:dialog|save': () => shell.chosenPath,
     'plugin:dialog|open': () => shell.chosenPath,
-    'plugin:fs|write_text_file': (bytes, { headers }) =>
+    'plugin:fs|write_file': (bytes, { headers }) =>
       shell.disk.set(decodeURIComponent(headers.path), bytes),
     'plugin:fs|stat': ({ path }) => ({ size: shell.disk.get(path).length }),
     'plugin:fs|read_file': ({ path }) =>
@@ -122,7 +122,7 @@ describe('copies', () => {
   test('a failed write or read is reported', async () => {
     const { device, shell } = await withATask();
     await device.act('saveCopy');
-    shell.failing = 'plugin:fs|write_text_file';
+    shell.failing = 'plugin:fs|write_file';
     await device.act('saveCopy');
     expect(device.state().message.text).toMatch(/couldn.t/i);
     shell.failing = 'plugin:fs|read_file';
@@ -132,7 +132,7 @@ describe('copies', () => {
   test('a huge file is refused unread', async () => {
     const { device, shell } = await withATask();
     shell.disk.set(PATH, { length: 2 ** 32 });
-    await expect(device.act('chooseCopy')).rejects.toThrow(/large|big/);
+    await expect(device.act('chooseCopy')).rejects.toThrow(/over 500 MB/);
     expect(shell.argsOf('plugin:fs|read_file')).toEqual([]);
   });
 });
@@ -172,7 +172,7 @@ test.each([
 ])('on %s the shortcut is %s', async (system, keys) => {
   globalThis.navigator = { userAgent: `Mozilla/5.0 (${system})` };
   const { device, shell } = createDesktop();
-  startMenuBar(await device.launch());
+  startMenuBar(await device.launch(), async () => {});
   await settle();
   expect(shell.argsOf('plugin:global-shortcut|register')).toMatchObject([
     { shortcuts: [keys] },

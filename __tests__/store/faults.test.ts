@@ -63,7 +63,6 @@ const ACTIONS = {
   dismissDue: (id) => [id('queued')],
   setToggle: () => ['dueRemindersOn', false],
   restoreCopy: async (_, device) => [await device.act('chooseCopy')],
-  deleteAllData: () => [],
 };
 
 test.each(Object.keys(ACTIONS))(
@@ -146,6 +145,10 @@ test('"Delete all data" leaves no title in any file', async () => {
     title: 'Renamed',
   });
   expect(readFileSync(path).includes('Secret')).toBe(true);
+  await device.runtime.actions
+    .chooseCopy()
+    .then(({ safeguarded }) => safeguarded);
+  expect(readdirSync(folder)).toContain('safety-1.db');
   await device.act('deleteAllData');
   device.database.close();
   for (const name of readdirSync(folder))
@@ -153,10 +156,10 @@ test('"Delete all data" leaves no title in any file', async () => {
 });
 
 test.each([
-  ['not a database', 'unreadable', (bytes) => bytes.fill('?')],
+  ['not a database', 'damaged', (bytes) => bytes.fill('?')],
   [
     'damaged after its first page',
-    'unreadable',
+    'damaged',
     (bytes) => bytes.fill(0xff, 4096),
   ],
   ['from a newer version', 'newer', (bytes) => bytes.fill(9, 63, 64)],

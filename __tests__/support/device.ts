@@ -110,11 +110,16 @@ export function createDevice(databasePath?) {
   };
 
   device.services = {
-    openDatabase: async () => storage.sql,
+    claimDatabase: async () => {},
+    databaseFiles: storage.files,
     reminders: device.reminders,
     liveActivity: device.activity,
     files: {
-      save: async (_, text) => Boolean((device.savedFile = text)),
+      save: async (_, parts) =>
+        Boolean(
+          (device.savedFile =
+            typeof parts[0] === 'string' ? parts.join('') : parts[0]),
+        ),
       pick: async () => device.fileToPick,
     },
     draftStorage: {

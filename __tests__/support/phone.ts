@@ -1,5 +1,6 @@
 import { Linking, Platform } from 'react-native';
 
+import { MAIN_FILE } from '../../src/db/files';
 import { createServices } from '../../src/services/platform';
 import { createDevice, settle } from './device';
 import { system } from './expoNotifications';
@@ -42,11 +43,17 @@ jest.mock('expo-sqlite', () => ({
         return work(...args);
       };
     mockPhone.connections.push(connection);
-    const { sql, database } = mockPhone.device;
+    const { sql } = mockPhone.device;
     return {
+      closeAsync: sql.close,
       execAsync: whileOpen(sql.exec),
-      getAllAsync: whileOpen(sql.query),
-      isInTransactionAsync: whileOpen(() => database.inTransaction),
+      prepareAsync: whileOpen((source) => ({
+        executeAsync: async (params) => ({
+          getAllAsync: () => sql.query(source, params),
+        }),
+        finalizeAsync: async () => {},
+      })),
+      isInTransactionAsync: whileOpen(() => false),
     };
   },
 }));
@@ -64,7 +71,15 @@ export async function launchedPhone(os) {
   Object.assign(mockPhone, { device, connections: [] });
   Object.assign(device, {
     launch() {
-      device.services = { ...createServices(), draftStorage, newId };
+      const real = createServices();
+      const open = (name) =>
+        (name === MAIN_FILE ? real.databaseFiles : device.files).open(name);
+      device.services = {
+        ...real,
+        databaseFiles: { ...device.files, open },
+        draftStorage,
+        newId,
+      };
       return launch();
     },
     kill() {

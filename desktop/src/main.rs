@@ -40,7 +40,7 @@ fn main() {
         .plugin(tauri_plugin_dialog::init())
         .plugin(tauri_plugin_fs::init())
         .plugin(tauri_plugin_global_shortcut::Builder::new().build())
-        .manage(database::Database::default())
+        .manage(database::Databases::default())
         .manage(notices::Shown::default())
         .setup(|app| {
             tray::create(app.handle())?;
@@ -52,6 +52,8 @@ fn main() {
         .on_window_event(windows::on_event)
         .invoke_handler(tauri::generate_handler![
             database::sql_open,
+            database::sql_close,
+            database::sql_backup,
             database::sql_exec,
             database::sql_query,
             tray::set_tray_title,

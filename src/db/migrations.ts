@@ -1,3 +1,4 @@
+import { DamageError } from './damage';
 import { inTransaction, type Sql } from './sql';
 
 /** Entry n takes a database from version n to n + 1. Released entries never change. */
@@ -88,22 +89,30 @@ const MIGRATIONS = [
 
 export class NewerDatabaseError extends Error {}
 
-export async function migrate(sql: Sql): Promise<void> {
+export const DATABASE_VERSION = MIGRATIONS.length;
+
+export async function readVersion(sql: Sql): Promise<number> {
   const [row] = await sql.query<{ user_version: number }>(
     'PRAGMA user_version',
   );
   const version = row?.user_version ?? 0;
-  if (version > MIGRATIONS.length) throw new NewerDatabaseError();
+  if (version > DATABASE_VERSION) throw new NewerDatabaseError();
+  if (version < 0) throw new DamageError();
+  return version;
+}
 
-  // secure_delete zeroes what is removed, so "Delete all data" leaves no title in the file.
-  await sql.exec(
-    'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA journal_mode = TRUNCATE',
+/** secure_delete zeroes what is removed, so "Delete all data" leaves no title in the file. */
+export function configure(sql: Sql): Promise<void> {
+  return sql.exec(
+    'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY; PRAGMA journal_mode = TRUNCATE',
   );
+}
 
-  if (version === MIGRATIONS.length) return;
+export async function migrate(sql: Sql, version: number): Promise<void> {
+  if (version === DATABASE_VERSION) return;
   await inTransaction(sql, (transaction) =>
     transaction.exec(
-      `${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${MIGRATIONS.length}`,
+      `${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${DATABASE_VERSION}`,
     ),
   );
 }

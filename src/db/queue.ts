@@ -4,37 +4,55 @@ export interface Queue {
   <Result>(job: (sql: Sql) => Promise<Result>): Promise<Result>;
   /** Settles when every job so far has ended, however it went. */
   idle(): Promise<void>;
+  /** In its turn, gives later jobs the connection that `connect` makes, or the error that it throws. */
+  connect(connect: () => Promise<Sql>): Promise<void>;
+}
+
+interface Hooks {
+  /** For a connection that the system closed. */
+  reopen(): Promise<Sql>;
+  onError(error: unknown): void;
 }
 
 /**
- * Runs jobs one at a time, once the database is open. expo-sqlite's own
- * transactions do not keep overlapping callers apart. A job must not wait for
- * another job, and runs again from its start if the connection was closed.
+ * Runs jobs one at a time. expo-sqlite's own transactions do not keep
+ * overlapping callers apart. A job must not wait for another job, and runs
+ * again from its start if the connection was closed.
  */
-export function createQueue(
-  opened: Promise<Sql>,
-  reopen: () => Promise<Sql>,
-): Queue {
-  // Each job's caller hears of its error, so the next job need not.
-  const ended = (work: Promise<unknown>) =>
-    Promise.allSettled([work]).then(() => {});
-  let tail = ended(opened);
+export function createQueue({ reopen, onError }: Hooks): Queue {
+  let connection: Promise<Sql>;
+  let tail = Promise.resolve();
 
-  function enqueue<Result>(
-    job: (sql: Sql) => Promise<Result>,
-  ): Promise<Result> {
-    const result = tail
-      .then(() => opened)
-      .then(job)
-      .catch(async (error) => {
-        if (!(error instanceof ClosedDatabaseError)) throw error;
-        const sql = await reopen();
-        opened = Promise.resolve(sql);
-        return job(sql);
-      });
-    tail = ended(result);
+  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const result = tail.then(work);
+    // Each job's caller hears of its error, so the next job need not.
+    tail = Promise.allSettled([result]).then(() => {});
     return result;
   }
 
-  return Object.assign(enqueue, { idle: () => tail });
+  async function run<Result>(
+    job: (sql: Sql) => Promise<Result>,
+  ): Promise<Result> {
+    const sql = await connection;
+    try {
+      return await job(sql);
+    } catch (error) {
+      if (!(error instanceof ClosedDatabaseError)) {
+        onError(error);
+        throw error;
+      }
+      const reopened = await reopen();
+      connection = Promise.resolve(reopened);
+      return job(reopened);
+    }
+  }
+
+  return Object.assign(
+    <Result>(job: (sql: Sql) => Promise<Result>) => inTurn(() => run(job)),
+    {
+      idle: () => tail,
+      connect: (connect: () => Promise<Sql>) =>
+        inTurn(async () => void (await (connection = connect()))),
+    },
+  );
 }

@@ -1,3 +1,8 @@
+import {
+  RECORD_LISTS,
+  type Progress,
+  type RecordList,
+} from '../domain/copies/progress';
 import { DOUBT_LASTS_MS, LONG_SESSION_MS } from '../domain/model/doubts';
 import {
   DEFAULT_SETTINGS,
@@ -13,6 +18,9 @@ import {
 } from '../domain/model/workspace';
 import type { Sql } from './sql';
 import * as tables from './tables';
+import type { Table } from './tables';
+
+const ROWS_PER_PAGE = 5000;
 
 const DELETED_TASK_IDS = "(SELECT id FROM tasks WHERE status = 'deleted')";
 export const LIVE_SESSION = `taskId NOT IN ${DELETED_TASK_IDS}`;
@@ -49,13 +57,57 @@ export async function readWorkspace(
 }
 
 /** Every record, but for deleted tasks and those that refer to them. */
-export async function readRecords(sql: Sql): Promise<Records> {
+export async function readRecords(
+  sql: Sql,
+  report: Progress,
+): Promise<Records> {
+  const [last] = await sql.query<Record<RecordList, number | null>>(
+    `SELECT ${RECORD_LISTS.map((name) => `(SELECT max(rowid) FROM ${name}) AS ${name}`)}`,
+  );
+  const total = RECORD_LISTS.reduce(
+    (sum, name) => sum + (last?.[name] ?? 0),
+    0,
+  );
+  let done = 0;
+
+  async function readAll<Row>(
+    name: RecordList,
+    table: Table<Row>,
+    where: string,
+  ): Promise<Row[]> {
+    const pages = [];
+    const end = last?.[name] ?? 0;
+    for (let after = 0; after < end; after += ROWS_PER_PAGE) {
+      await report((done + after) / total);
+      pages.push(
+        await table.select(
+          sql,
+          `rowid > ?1 AND rowid <= ?1 + ${ROWS_PER_PAGE} AND ${where}`,
+          [after],
+        ),
+      );
+    }
+    done += end;
+    return pages.flat();
+  }
+
   return {
-    tasks: await tables.tasks.select(sql, "+status != 'deleted'"),
-    sessions: await tables.sessions.select(sql, LIVE_SESSION),
-    switches: await tables.switches.select(sql, LIVE_SWITCH),
+    tasks: await readAll('tasks', tables.tasks, "+status != 'deleted'"),
+    sessions: await readAll('sessions', tables.sessions, LIVE_SESSION),
+    switches: await readAll('switches', tables.switches, LIVE_SWITCH),
     settings: await readSettings(sql),
   };
+}
+
+export async function hasTasks(sql: Sql): Promise<boolean> {
+  return (await sql.query('SELECT 1 FROM tasks LIMIT 1')).length > 0;
+}
+
+export async function readMegabytes(sql: Sql): Promise<number> {
+  const [row] = await sql.query<{ bytes: number }>(
+    'SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size',
+  );
+  return (row?.bytes ?? 0) / 1e6;
 }
 
 export async function countTasks(sql: Sql): Promise<number> {

@@ -17,16 +17,15 @@ export class StorageError extends Error {
 export class ClosedDatabaseError extends StorageError {}
 
 /** Each platform's driver throws something different. */
+export function asStorageError(error: unknown): never {
+  throw error instanceof StorageError ? error : new StorageError(String(error));
+}
+
 export function withStorageErrors(sql: Sql): Sql {
-  function rethrow(error: unknown): never {
-    throw error instanceof StorageError
-      ? error
-      : new StorageError(String(error));
-  }
   return {
-    exec: (statements) => sql.exec(statements).catch(rethrow),
+    exec: (statements) => sql.exec(statements).catch(asStorageError),
     query: <Row>(statement: string, params?: SqlValue[]) =>
-      sql.query<Row>(statement, params).catch(rethrow),
+      sql.query<Row>(statement, params).catch(asStorageError),
   };
 }
 

@@ -7,8 +7,6 @@ import type {
 } from '../domain/model/records';
 import type { Sql, SqlValue } from './sql';
 
-const ROWS_PER_STATEMENT = 2000;
-
 export interface Table<Row> {
   /** In the order that the rows were first written. */
   select(sql: Sql, where?: string, params?: SqlValue[]): Promise<Row[]>;
@@ -51,12 +49,12 @@ function table<Row>(
       return JSON.parse(result?.json ?? '[]') as Row[];
     },
     async save(sql, rows = []) {
-      for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-        const values = rows
-          .slice(start, start + ROWS_PER_STATEMENT)
-          .map((row) => columns.map((column) => row[column]));
-        await sql.query(upsert, [JSON.stringify(values)]);
-      }
+      if (rows.length > 0)
+        await sql.query(upsert, [
+          JSON.stringify(
+            rows.map((row) => columns.map((column) => row[column])),
+          ),
+        ]);
     },
   };
 }

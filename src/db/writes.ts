@@ -1,48 +1,53 @@
+import { inBatches, type Progress } from '../domain/copies/progress';
 import type { Change } from '../domain/model/change';
 import type { Instant } from '../domain/model/records';
 import { applyChange, type Workspace } from '../domain/model/workspace';
 import { readWorkspace } from './reads';
 import type { Sql } from './sql';
 import * as tables from './tables';
+import type { Table } from './tables';
 
 async function write(
   sql: Sql,
-  {
-    tasks,
-    sessions,
-    switches,
-    settings,
-    returned,
-    removedSessionIds = [],
-    clock,
-  }: Change,
+  change: Change,
+  report?: Progress,
 ): Promise<void> {
-  await tables.tasks.save(sql, tasks);
+  const { settings, returned, removedSessionIds = [], clock } = change;
   if (removedSessionIds.length > 0)
     await sql.query(
       'DELETE FROM sessions WHERE id IN (SELECT value FROM json_each(?))',
       [JSON.stringify(removedSessionIds)],
     );
-  await tables.sessions.save(sql, sessions);
-  await tables.switches.save(sql, switches);
+  await inBatches(change, report, (name, batch) =>
+    (tables[name] as Table<unknown>).save(sql, batch),
+  );
   await tables.settings.save(sql, settings && [{ id: 1, ...settings }]);
   await tables.clock.save(sql, clock && [{ id: 1, ...clock }]);
-  if (returned) {
+  if (returned)
     await sql.query(
       'UPDATE switches SET returnedAt = ? WHERE fromTaskId = ? AND returnedAt IS NULL',
       [returned.at, returned.taskId],
     );
-  }
 }
 
-async function replaceEverything(sql: Sql, records: Change): Promise<void> {
-  // Random ids touch index pages all over the file, so for this job they are kept in memory.
-  await sql.exec('PRAGMA cache_size = -131072');
-  await sql.exec(
-    'DELETE FROM switches; DELETE FROM sessions; DELETE FROM tasks; DELETE FROM settings; DELETE FROM clock',
+async function replaceEverything(
+  sql: Sql,
+  records: Change,
+  report?: Progress,
+): Promise<void> {
+  // An index is far quicker to build at the end than to keep up row by row.
+  const indexes = await sql.query<{ name: string; sql: string }>(
+    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND sql IS NOT NULL",
   );
-  await write(sql, records);
-  await sql.exec('PRAGMA cache_size = -2000');
+  // Random ids touch pages all over the file, so for this job they are kept in memory.
+  await sql.exec(`PRAGMA cache_size = -131072;
+    ${indexes.map(({ name }) => `DROP INDEX ${name};`).join('')}
+    DELETE FROM switches; DELETE FROM sessions; DELETE FROM tasks; DELETE FROM settings; DELETE FROM clock`);
+  await write(sql, records, report);
+  await report?.(1);
+  await sql.exec(
+    `${indexes.map((index) => `${index.sql};`).join('')} PRAGMA cache_size = -2000`,
+  );
 }
 
 /** Gives the workspace as it now is. It is known before the commit, so the screen and the file cannot part ways. */
@@ -51,9 +56,10 @@ export async function saveChange(
   before: Workspace,
   change: Change,
   now: Instant,
+  report?: Progress,
 ): Promise<Workspace> {
   if (change.replacesEverything) {
-    await replaceEverything(transaction, change);
+    await replaceEverything(transaction, change, report);
     return readWorkspace(transaction, now);
   }
   await write(transaction, change);

@@ -1,10 +1,6 @@
 import { AppState } from 'react-native';
 
-import { migrate, NewerDatabaseError } from '../db/migrations';
-import { createQueue } from '../db/queue';
-import { readWorkspace } from '../db/reads';
-import { withStorageErrors, type Sql } from '../db/sql';
-import { findTask } from '../domain/model/workspace';
+import { findTask, unfinishedTasks } from '../domain/model/workspace';
 import { timerOrigin } from '../domain/timer/timing';
 import type { Services } from '../services/types';
 import { createBacklogActions } from '../store/actions/backlog';
@@ -13,12 +9,16 @@ import { createDataActions } from '../store/actions/data';
 import { createFixActions } from '../store/actions/fixes';
 import { createHistoryActions } from '../store/actions/history';
 import { createIncomingActions } from '../store/actions/incoming';
+import { createRecoveryActions } from '../store/actions/recovery';
 import { createTimerActions } from '../store/actions/timer';
 import type { ActionTools } from '../store/actions/tools';
+import { createDatabase } from '../store/database';
 import { createDraftStore, settleUnconfirmed } from '../store/drafts';
+import { createEvictionGuard } from '../store/eviction';
 import { expireToasts } from '../store/expiry';
 import { createHistoryLoader } from '../store/historyLoader';
 import type { Actions, Runtime } from '../store/runtime';
+import { createSafekeeping } from '../store/safekeeping';
 import { createAppStore } from '../store/state';
 import { createSystemSync, type SystemSync } from '../store/systemSync';
 import { createWriter } from '../store/writer';
@@ -28,44 +28,45 @@ export function startRuntime(services: Services): Runtime {
   const { clock, log } = services;
   const store = createAppStore();
   const drafts = createDraftStore(services);
+  const guardData = createEvictionGuard(store, services);
+  // What the last run was still saving when it ended.
+  const leftOver = drafts.getState().unconfirmed;
 
-  const finishWrites = () => queue.idle();
+  const database = createDatabase({
+    store,
+    services,
+    async onLoading(workspace, hasWaitedForTab) {
+      // The other tab may have typed since this one read the drafts.
+      if (hasWaitedForTab) await drafts.persist.rehydrate();
+      for (const { id } of leftOver)
+        drafts.setState((all) =>
+          settleUnconfirmed(all, id, findTask(workspace, id) !== undefined),
+        );
+    },
+    onReady() {
+      noteData(false);
+      void Promise.all([catchUp(), tools.loadHistory()]);
+    },
+  });
+  const { queue } = database;
+  const safekeeping = createSafekeeping(store, database, services);
 
-  async function connect(): Promise<Sql> {
-    const sql = withStorageErrors(
-      await services.openDatabase({
-        onElsewhere: (moveHere) =>
-          store.setState({ phase: { name: 'elsewhere', moveHere } }),
-        finishWrites,
-      }),
-    );
-    await migrate(sql);
-    return sql;
+  function noteData(isAfterAction: boolean): void {
+    if (unfinishedTasks(store.getState().workspace).length === 0) return;
+    database.rememberHadData(true);
+    guardData(isAfterAction);
   }
 
-  async function open(): Promise<Sql> {
-    // What the last run was still saving when it ended.
-    const leftOver = drafts.getState().unconfirmed;
-    const sql = await connect();
-    const workspace = await readWorkspace(sql, Date.now());
-    // The other tab may have typed since this one read the drafts.
-    if (store.getState().phase.name === 'elsewhere')
-      await drafts.persist.rehydrate();
-    for (const { id } of leftOver)
-      drafts.setState((all) =>
-        settleUnconfirmed(all, id, findTask(workspace, id) !== undefined),
-      );
-    store.setState({ workspace, phase: { name: 'ready' } });
-    return sql;
-  }
-
-  const opened = open();
-  const queue = createQueue(opened, connect);
   const writer = createWriter({
     store,
     queue,
     services,
-    onCommitted: (cause) => void sync.run(cause),
+    onCommitted(cause) {
+      void sync.run(cause);
+      if (cause !== 'action') return;
+      noteData(true);
+      safekeeping.whenStill();
+    },
   });
   const sync: SystemSync = createSystemSync(
     store,
@@ -78,8 +79,10 @@ export function startRuntime(services: Services): Runtime {
     drafts,
     services,
     queue,
+    database,
+    safekeeping,
     sync,
-    finishWrites,
+    finishWrites: queue.idle,
     loadHistory: createHistoryLoader(store, queue, log),
     confirmByTouch: () => void services.lightTap().catch(log.caught('tapping')),
   };
@@ -91,27 +94,19 @@ export function startRuntime(services: Services): Runtime {
     ...createDataActions(tools),
     ...createFixActions(tools),
     ...createHistoryActions(tools),
+    ...createRecoveryActions(tools),
     askPermission: sync.askPermission,
   };
   const incoming = createIncomingActions(tools, actions);
 
   async function catchUp(): Promise<void> {
+    safekeeping.whenStill();
     // Any turn in the queue first follows a clock that has jumped.
     await writer.commitQuietly(() => null);
     await sync.run('catchUp');
   }
 
-  opened.then(
-    () => Promise.all([catchUp(), tools.loadHistory()]),
-    (error) => {
-      log.error('opening the database', error);
-      store.setState({
-        phase: {
-          name: error instanceof NewerDatabaseError ? 'newer' : 'unreadable',
-        },
-      });
-    },
-  );
+  void database.open();
 
   const foreground = AppState.addEventListener(
     'change',
@@ -121,6 +116,7 @@ export function startRuntime(services: Services): Runtime {
     () => foreground.remove(),
     sync.stop,
     clock.stop,
+    safekeeping.stop,
     clock.onBeat(writer.watchClock),
     expireToasts(store),
     services.reminders.onAnswer(incoming.answerReminder),
@@ -141,7 +137,7 @@ export function startRuntime(services: Services): Runtime {
     drafts,
     actions,
     services,
-    finishWrites,
+    finishWrites: queue.idle,
     stop: () => stops.forEach((stop) => stop()),
   };
 }

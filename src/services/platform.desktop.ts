@@ -1,7 +1,7 @@
-import { invoke } from '@tauri-apps/api/core';
 import { disable, enable, isEnabled } from '@tauri-apps/plugin-autostart';
 
 import { DESKTOP_HABITS } from './clock/pageHabits';
+import { desktopDatabaseFiles } from './database/desktop';
 import { on } from './desktopShell';
 import { desktopFiles } from './files/desktop';
 import { createPageBasics } from './pageBasics';
@@ -13,14 +13,9 @@ export function createServices(): Services {
   on('heartbeat', basics.clock.beat);
   return {
     ...basics,
-    async openDatabase() {
-      await invoke('sql_open');
-      return {
-        exec: (statements) => invoke('sql_exec', { statements }),
-        query: (statement, params = []) =>
-          invoke('sql_query', { statement, params }),
-      };
-    },
+    // A second launch only raises the first.
+    claimDatabase: async () => {},
+    databaseFiles: desktopDatabaseFiles,
     reminders: createDesktopReminders(basics),
     // The menu bar always shows the time.
     liveActivity: null,

@@ -7,7 +7,7 @@ import { excludeFromBackup } from '../../modules/backup-exclusion';
 import { createClock } from './clock/clock';
 import { PHONE_HABITS } from './clock/jumps';
 import { refreshTimeZone } from './clock/timeZone';
-import { openExpoSqlite } from './expoSqlite';
+import { createPhoneDatabaseFiles } from './database/phone';
 import { phoneDraftStorage, phoneFiles } from './files/phone';
 import { createDynamicIsland } from './liveActivity/dynamicIsland';
 import { ongoingNotification } from './liveActivity/ongoingNotification';
@@ -23,10 +23,8 @@ export function createServices(): Services {
   return {
     clock: createClock(PHONE_HABITS),
     log,
-    async openDatabase() {
-      await excludeFromBackup(defaultDatabaseDirectory);
-      return openExpoSqlite();
-    },
+    claimDatabase: () => excludeFromBackup(defaultDatabaseDirectory),
+    databaseFiles: createPhoneDatabaseFiles(),
     reminders: createPhoneReminders(log),
     liveActivity:
       Platform.OS === 'android' ? ongoingNotification : createDynamicIsland(),

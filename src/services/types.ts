@@ -1,6 +1,6 @@
 import type { StateStorage } from 'zustand/middleware';
 
-import type { Sql } from '../db/sql';
+import type { DatabaseFiles } from '../db/files';
 import type { LiveActivityState } from '../domain/timer/liveActivity';
 import type { Clock } from './clock/clock';
 import type { Log } from './log';
@@ -10,6 +10,8 @@ import type { Reminders } from './reminders/types';
 export interface Handover {
   /** Another tab has it. `moveHere` asks for it. */
   onElsewhere(moveHere: () => void): void;
+  /** The file was damaged, and has been put right with nothing lost. */
+  onMended(): void;
   /** Settles when everything queued has been written. */
   finishWrites(): Promise<unknown>;
 }
@@ -28,9 +30,12 @@ export interface PickedFile {
   release?(): void;
 }
 
+/** Text, or one run of bytes. */
+export type FileParts = string[] | [Uint8Array<ArrayBuffer>];
+
 export interface Files {
   /** True if the file is known to have been written. */
-  save(name: string, text: string): Promise<boolean>;
+  save(name: string, parts: FileParts): Promise<boolean>;
   /** Null if the user cancels. */
   pick(): Promise<PickedFile | null>;
 }
@@ -42,7 +47,13 @@ export type Basics = Pick<Services, 'clock' | 'log'>;
 export interface Services {
   clock: Clock;
   log: Log;
-  openDatabase(handover: Handover): Promise<Sql>;
+  /** Resolves once this run, and no other, may open the files. */
+  claimDatabase(handover: Handover): Promise<void>;
+  databaseFiles: DatabaseFiles;
+  /** Where the system may clear the data unless it is asked not to. */
+  eviction?: { isGuarded(): Promise<boolean>; askToGuard(): Promise<boolean> };
+  /** Where opening can be tried again only from the start. */
+  restart?: () => void;
   reminders: Reminders;
   /** Null where the platform has none. */
   liveActivity: LiveActivity | null;

@@ -4,6 +4,7 @@ import type { ClosingActions } from './actions/closing';
 import type { DataActions } from './actions/data';
 import type { FixActions } from './actions/fixes';
 import type { HistoryActions } from './actions/history';
+import type { RecoveryActions } from './actions/recovery';
 import type { TimerActions } from './actions/timer';
 import type { DraftStore } from './drafts';
 import type { AppStore } from './state';
@@ -14,6 +15,7 @@ export type Actions = TimerActions &
   BacklogActions &
   DataActions &
   FixActions &
+  RecoveryActions &
   HistoryActions &
   Pick<SystemSync, 'askPermission'>;
 

@@ -4,10 +4,19 @@ import type { Task } from '../domain/model/records';
 import type { Rule } from '../domain/model/rule';
 import { EMPTY_WORKSPACE, type Workspace } from '../domain/model/workspace';
 import type { TitleHistory } from '../domain/titles/titleHistory';
+import { UnusableError } from '../services/database/unusable';
 import type { Permission } from '../services/reminders/types';
 
 export type Phase =
-  | { name: 'opening' | 'ready' | 'newer' | 'unreadable' }
+  | {
+      name:
+        | 'opening'
+        | 'ready'
+        | 'damaged'
+        | 'newer'
+        | 'unreadable'
+        | UnusableError['why'];
+    }
   | { name: 'elsewhere'; moveHere: () => void };
 
 export interface Undoable {
@@ -18,6 +27,12 @@ export interface Undoable {
   task?: Task;
   /** It puts whole records back, so it holds only until something else is written. */
   isFix?: true;
+}
+
+/** Saving, checking or restoring a copy. */
+export interface Work {
+  doing: string;
+  share: number;
 }
 
 export type Destination = 'Focus' | 'Backlog' | 'Settings';
@@ -31,6 +46,9 @@ export interface StoreState {
   permission: Permission;
   /** The user refused, or scheduling went wrong. */
   remindersBlocked: boolean;
+  work: Work | null;
+  /** The browser has not promised to keep the data. */
+  mayBeCleared: boolean;
   /** A passing word on how the last action went. */
   message: { text: string; isProblem: boolean } | null;
   /** Oldest first. */
@@ -70,6 +88,8 @@ export function createAppStore(): AppStore {
     history: { titles: new Map() },
     permission: 'undetermined',
     remindersBlocked: false,
+    work: null,
+    mayBeCleared: false,
     message: null,
     isUndoHeld: false,
     destination: null,

@@ -8,6 +8,7 @@ import {
   noteSleep,
   noteTime,
 } from '../domain/clock/healing';
+import type { Progress } from '../domain/copies/progress';
 import type { Change } from '../domain/model/change';
 import type { Instant } from '../domain/model/records';
 import type { Rule } from '../domain/model/rule';
@@ -31,7 +32,11 @@ type Alongside = (change: Change, before: Workspace) => Partial<StoreState>;
 
 export interface Writer {
   /** For what the user does. False means that nothing changed, and `message` says why. */
-  commit(rule: Rule, alongside?: Alongside): Promise<boolean>;
+  commit(
+    rule: Rule,
+    alongside?: Alongside,
+    report?: Progress,
+  ): Promise<boolean>;
   /** For the app's own bookkeeping, which is tried again later if it fails. */
   commitQuietly(rule: Rule): Promise<void>;
   /** Cheap unless the clock has jumped or a minute has passed, so each beat can call it. */
@@ -63,6 +68,7 @@ export function createWriter({
     rule: Rule,
     now: Instant,
     alongside?: Alongside,
+    report?: Progress,
   ): Promise<boolean> {
     const before = store.getState().workspace;
     const saved = await inTransaction(sql, async (transaction) => {
@@ -74,7 +80,7 @@ export function createWriter({
       return (
         change && {
           change,
-          workspace: await saveChange(transaction, before, change, now),
+          workspace: await saveChange(transaction, before, change, now, report),
         }
       );
     });
@@ -105,10 +111,12 @@ export function createWriter({
     rule: Rule,
     cause: SyncCause,
     alongside?: Alongside,
+    report?: Progress,
   ): Promise<void> {
     return queue(async (sql) => {
       await followClockEvents(sql);
-      if (await apply(sql, rule, jumps.now(), alongside)) onCommitted(cause);
+      if (await apply(sql, rule, jumps.now(), alongside, report))
+        onCommitted(cause);
     });
   }
 
@@ -117,16 +125,24 @@ export function createWriter({
   let lastEvent: ClockEvent | undefined;
 
   return {
-    async commit(rule, alongside) {
+    async commit(rule, alongside, report) {
       try {
-        await enqueue(rule, 'action', (change, before) => ({
-          message: null,
-          ...endFixUndo(),
-          ...alongside?.(change, before),
-        }));
+        await enqueue(
+          rule,
+          'action',
+          (change, before) => ({
+            message: null,
+            ...endFixUndo(),
+            ...alongside?.(change, before),
+          }),
+          report,
+        );
         return true;
       } catch (error) {
-        store.setState(problem(explainFailure(error, log)));
+        const why = explainFailure(error, log);
+        // Otherwise a whole page says what is wrong.
+        if (store.getState().phase.name === 'ready')
+          store.setState(problem(why));
         return false;
       }
     },

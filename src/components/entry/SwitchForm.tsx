@@ -23,16 +23,10 @@ interface Props {
   /** The task to park. With none, the form only starts or saves. */
   leaving: Task | null;
   onDone(): void;
-  /** Focuses the field again each time that it changes. */
-  focusOn?: unknown;
 }
 
 /** What came up: start it, or save it for later. The Switch sheet and the menu bar share it. */
-export function SwitchForm({
-  leaving,
-  onDone,
-  focusOn = true,
-}: Props): ReactNode {
+export function SwitchForm({ leaving, onDone }: Props): ReactNode {
   const { actions, drafts } = useRuntime();
   const workspace = useStoreState((state) => state.workspace);
   const { backlog } = workspace;
@@ -90,12 +84,7 @@ export function SwitchForm({
 
   return (
     <>
-      <TitleField
-        {...field}
-        label={words.field}
-        focusOn={focusOn}
-        selectsOnFocus
-      />
+      <TitleField {...field} label={words.field} focusOn selectsOnFocus />
       {isShort && confirm}
       {areMatchesFirst && suggestions}
       {leaving && <WillWait title={leaving.title} typed={text} />}

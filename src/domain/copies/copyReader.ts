@@ -1,22 +1,22 @@
+import type { ZodMiniType } from 'zod/mini';
+
 import type { Instant, Records } from '../model/records';
 import { Refusal } from '../model/refusal';
 import { findBrokenRule } from './copyRules';
-import { copySchema } from './copySchema';
+import { listSchemas, outlineSchema } from './copySchema';
+import { describePlace } from './faultWords';
 import { upgradeFormat1 } from './format1';
 import { mendSessions, type MendedCopy } from './mending';
+import { inBatches, type Progress } from './progress';
 import { COPY_FORMAT, withTimerStopped } from './savedCopy';
-
-const RECORD_NAMES: Record<PropertyKey, string> = {
-  tasks: 'task',
-  sessions: 'session',
-  switches: 'switch',
-};
 
 function decode(bytes: ArrayBuffer): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw new Refusal("That file isn't a saved copy: it isn't UTF-8 text.");
+    throw new Refusal(
+      "That file isn't a saved copy, or it was saved again in another text encoding.",
+    );
   }
 }
 
@@ -26,7 +26,7 @@ function parse(text: string): unknown {
   } catch {
     throw new Refusal(
       text.trim()
-        ? "That file isn't a saved copy, or it was cut short: it isn't valid JSON."
+        ? "That file isn't a saved copy, or it was cut short."
         : 'That file is empty.',
     );
   }
@@ -39,15 +39,8 @@ function bringUpToDate(file: unknown, now: Instant): void {
   throw new Refusal(
     typeof format === 'number' && format > COPY_FORMAT
       ? 'That copy comes from a newer version of the app. Update the app, then try again.'
-      : `That file isn't a saved copy from this app: its "format" isn't ${COPY_FORMAT}.`,
+      : "That file isn't a saved copy from this app.",
   );
-}
-
-/** ["tasks", 2, "title"] reads "task 3's title". */
-function describePath([list = '', index, field]: PropertyKey[]): string {
-  if (typeof index !== 'number') return String(index ?? list);
-  const record = `${RECORD_NAMES[list]} ${index + 1}`;
-  return field ? `${record}'s ${String(field)}` : record;
 }
 
 /** The app pauses a running task as it saves. For a file that did not, this is the last moment known. */
@@ -58,17 +51,46 @@ function latestInstant({ tasks, sessions }: Records): Instant {
   ].reduce((latest, instant) => Math.max(latest, instant), 0);
 }
 
+const damaged = (fault: string) =>
+  new Refusal(`That copy is damaged: ${fault}.`);
+
+function accept<Value>(
+  schema: ZodMiniType<Value>,
+  part: unknown,
+  place = (path: PropertyKey[]) => path,
+): Value {
+  const result = schema.safeParse(part);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  throw damaged(`${describePlace(place(issue?.path ?? []))} ${issue?.message}`);
+}
+
 /** Checks the whole file, and throws a `Refusal` that names the first fault. */
-export function readCopy(bytes: ArrayBuffer, now: Instant): MendedCopy {
+export async function readCopy(
+  bytes: ArrayBuffer,
+  now: Instant,
+  report?: Progress,
+): Promise<MendedCopy> {
   const file = parse(decode(bytes));
   bringUpToDate(file, now);
 
-  const { data: records, error } = copySchema.safeParse(file);
-  const issue = error?.issues[0];
-  const fault = records
-    ? findBrokenRule(records)
-    : `${describePath(issue?.path ?? [])} ${issue?.message}`;
-  if (!records || fault) throw new Refusal(`That copy is damaged: ${fault}.`);
-
+  const outline = accept(outlineSchema, file);
+  const records: Records = {
+    tasks: [],
+    sessions: [],
+    switches: [],
+    settings: outline.settings,
+  };
+  await inBatches(outline, report, (name, batch, start) =>
+    (records[name] as unknown[]).push(
+      ...accept<unknown[]>(listSchemas[name], batch, ([index, ...rest]) => [
+        name,
+        start + Number(index),
+        ...rest,
+      ]),
+    ),
+  );
+  const fault = findBrokenRule(records);
+  if (fault) throw damaged(fault);
   return mendSessions(withTimerStopped(records, latestInstant(records)), now);
 }

@@ -2,19 +2,19 @@ import { isCurrent, type Records, type Task } from '../model/records';
 
 function taskFault(task: Task, sessionMs: number): string | null {
   if (task.status === 'done' && task.completedAt === null)
-    return 'is done but has no completedAt';
+    return 'is done but has no finish time';
   if (
     task.status !== 'done' &&
     task.status !== 'deleted' &&
     task.completedAt !== null
   )
-    return 'has a completedAt but is not done';
+    return 'has a finish time but is not done';
   if (task.status === 'parked' && task.parkedAt === null)
-    return 'is parked but has no parkedAt';
+    return 'is parked but has no parking time';
   if (task.letGoAt !== null && isCurrent(task))
     return 'is both current and let go';
   if (task.accumulatedMs !== sessionMs)
-    return 'has an accumulatedMs that is not the sum of its sessions';
+    return 'has a total time that is not the sum of its stretches';
   return null;
 }
 
@@ -26,24 +26,24 @@ export function findBrokenRule({
 }: Records): string | null {
   for (const [name, list] of Object.entries({ tasks, sessions, switches })) {
     if (new Set(list.map(({ id }) => id)).size < list.length)
-      return `two ${name} have the same id`;
+      return `one of its ${name === 'sessions' ? 'timed stretches' : name} is there twice`;
   }
   if (tasks.filter(isCurrent).length > 1)
-    return 'more than one task is active or paused';
+    return 'more than one task is running or paused';
 
   const open = sessions.filter(({ endedAt }) => endedAt === null);
   const runningId = tasks.find(({ status }) => status === 'active')?.id;
-  if (open.length > 1) return 'more than one session is open';
+  if (open.length > 1) return 'more than one timer is running';
 
   const sessionMs = new Map(tasks.map(({ id }) => [id, 0]));
   for (const [index, { taskId, startedAt, endedAt }] of sessions.entries()) {
     const sum = sessionMs.get(taskId);
     if (sum === undefined)
-      return `session ${index + 1} belongs to a task that is missing`;
+      return `stretch of time ${index + 1} belongs to a task that is missing`;
     if (endedAt === null && taskId !== runningId)
-      return `session ${index + 1} is open, but its task is not active`;
+      return `stretch of time ${index + 1} has no end, but its task is not running`;
     if (endedAt !== null && endedAt < startedAt)
-      return `session ${index + 1} ends before it starts`;
+      return `stretch of time ${index + 1} ends before it starts`;
     sessionMs.set(taskId, sum + (endedAt ?? startedAt) - startedAt);
   }
 

@@ -14,14 +14,15 @@ import {
   TITLE_LIMIT,
   type TextCheck,
 } from '../titles/titles';
+import type { RecordList } from './progress';
 
 // Each message follows a field's name, as in "title should be…".
 const id = z
-  .string('should be an id')
-  .check(z.regex(/^[\w.:-]{1,100}$/, 'should be an id'));
+  .string("isn't readable")
+  .check(z.regex(/^[\w.:-]{1,100}$/, "isn't readable"));
 
 const NOT_A_TIME =
-  'should be an ISO 8601 time with a zone, like 2027-01-06T14:00:00Z';
+  'should be a date and time with a zone, like 2027-01-06T14:00:00Z';
 
 const instant = z.pipe(
   z.pipe(
@@ -47,12 +48,12 @@ const orNull = <Value>(schema: z.ZodMiniType<Value>) =>
 
 const flag = (whenAbsent: boolean) =>
   z.pipe(
-    z.nullish(z.boolean('should be true or false')),
+    z.nullish(z.boolean('should be on or off')),
     z.transform((value) => value ?? whenAbsent),
   );
 
 const oneOf = <const Names extends readonly string[]>(names: Names) =>
-  z.enum(names, `should be one of ${names.join(', ')}`);
+  z.enum(names, "isn't one that the app knows");
 
 const userText = (check: (typed: string) => TextCheck, message: string) =>
   z.pipe(
@@ -69,9 +70,11 @@ const dropped = z.pipe(
 );
 
 const listOf = <Shape extends z.core.$ZodLooseShape>(shape: Shape) =>
-  z.array(z.object(shape, 'should be a record'), 'should be a list');
+  z.array(z.object(shape, "isn't readable"), 'should be a list');
 
-export const copySchema: z.ZodMiniType<Records> = z.object({
+export const listSchemas: {
+  [Name in RecordList]: z.ZodMiniType<Records[Name]>;
+} = {
   tasks: listOf({
     id,
     title: userText(checkTitle, `should be 1 to ${TITLE_LIMIT} characters`),
@@ -114,6 +117,14 @@ export const copySchema: z.ZodMiniType<Records> = z.object({
     nudgeDismissed: flag(true),
     nudgeNotified: flag(false),
   }),
+};
+
+const anyList = z.array(z.unknown(), 'are missing');
+
+export const outlineSchema = z.object({
+  tasks: anyList,
+  sessions: anyList,
+  switches: anyList,
   settings: z.object(
     {
       returnRemindersOn: flag(DEFAULT_SETTINGS.returnRemindersOn),
@@ -127,6 +138,6 @@ export const copySchema: z.ZodMiniType<Records> = z.object({
       dueRemindersOn: flag(DEFAULT_SETTINGS.dueRemindersOn),
       liveActivityOn: flag(DEFAULT_SETTINGS.liveActivityOn),
     },
-    'should be a record',
+    "isn't readable",
   ),
 });

@@ -2,9 +2,16 @@ import type { Instant, Records } from '../model/records';
 import { Refusal } from '../model/refusal';
 import { localStamp } from '../time/calendar';
 import { pauseAt } from '../timer/timing';
+import {
+  inBatches,
+  RECORD_LISTS,
+  type Progress,
+  type RecordList,
+} from './progress';
 
 export const COPY_FORMAT = 2;
-const LARGEST_COPY_MB = 100;
+/** Just under the longest text that JavaScript engines can hold: about 350,000 tasks. */
+const LARGEST_COPY_MB = 500;
 
 /** A copy cannot keep timing, so its running task is paused at `at`. */
 export function withTimerStopped(records: Records, at: Instant): Records {
@@ -47,18 +54,36 @@ function toFileRecord(record: object): object {
   return fields;
 }
 
-export function writeCopy(records: Records, now: Instant): string {
-  const { tasks, sessions, switches, settings } = withTimerStopped(
-    records,
-    now,
+/** The file's text, in parts. It refuses to write what could not be restored. */
+export async function writeCopy(
+  records: Records,
+  now: Instant,
+  report?: Progress,
+): Promise<string[]> {
+  const stopped = withTimerStopped(records, now);
+  const lists: Record<RecordList, string[]> = {
+    tasks: [],
+    sessions: [],
+    switches: [],
+  };
+  await inBatches(stopped, report, (name, batch, start) =>
+    lists[name].push(
+      (start > 0 ? ',' : '') +
+        JSON.stringify((batch as object[]).map(toFileRecord)).slice(1, -1),
+    ),
   );
-  return JSON.stringify({
-    format: COPY_FORMAT,
-    tasks: tasks.map(toFileRecord),
-    sessions: sessions.map(toFileRecord),
-    switches: switches.map(toFileRecord),
-    settings,
-  });
+  const parts = [
+    `{"format":${COPY_FORMAT}`,
+    ...RECORD_LISTS.flatMap((name) => [`,"${name}":[`, ...lists[name], ']']),
+    `,"settings":${JSON.stringify(stopped.settings)}}`,
+  ];
+  checkCopySize(
+    parts.reduce(
+      (bytes, part) => bytes + new TextEncoder().encode(part).length,
+      0,
+    ),
+  );
+  return parts;
 }
 
 /** To the second, so that a new copy never takes the place of an old one. */
@@ -69,7 +94,7 @@ export function copyFileName(now: Instant): string {
 export function checkCopySize(bytes: number): void {
   if (bytes > LARGEST_COPY_MB * 1024 * 1024) {
     throw new Refusal(
-      `That file is over ${LARGEST_COPY_MB} MB, which is too large to restore.`,
+      `That copy is over ${LARGEST_COPY_MB} MB, which is more than the app can handle.`,
     );
   }
 }

@@ -1,41 +1,29 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { Confirm } from '../../components/copies/Confirm';
 import { cleanText } from '../../domain/titles/titles';
 import { useActions } from '../../hooks/useRuntime';
-import { space } from '../../theme/metrics';
-import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
-import { Confirm } from './Confirm';
 
-const LABEL = 'Delete all data';
+export const DELETE_ALL_LABEL = 'Delete all data';
 
 const confirms = (typed: string) => cleanText(typed).toLowerCase() === 'delete';
 
-export function DeleteAll(): ReactNode {
+export function DeleteAll({ onEnd }: { onEnd: () => void }): ReactNode {
   const { deleteAllData } = useActions();
-  const [typed, setTyped] = useState<string | null>(null);
+  const [typed, setTyped] = useState('');
 
   async function erase(text: string): Promise<void> {
-    if (confirms(text) && (await deleteAllData())) setTyped(null);
+    if (confirms(text) && (await deleteAllData())) onEnd();
   }
 
-  if (typed === null)
-    return (
-      <Button
-        label={LABEL}
-        kind="danger"
-        style={styles.apart}
-        onPress={() => setTyped('')}
-      />
-    );
   return (
     <Confirm
-      warning="This erases every task and all of its time from this device. It can’t be undone."
-      action={LABEL}
+      warning="This erases every task, all of its time, your settings and the safety copy from this device. It can’t be undone."
+      action={DELETE_ALL_LABEL}
       isDisabled={!confirms(typed)}
       onConfirm={() => erase(typed)}
-      onCancel={() => setTyped(null)}
+      onCancel={onEnd}
     >
       <Field
         label="Type “delete” to confirm"
@@ -47,5 +35,3 @@ export function DeleteAll(): ReactNode {
     </Confirm>
   );
 }
-
-const styles = StyleSheet.create({ apart: { marginTop: space.md } });

@@ -26,7 +26,7 @@ export function PermissionCard(): ReactNode {
       'The last reminder couldn’t be scheduled. The app tries again each time you open it.',
     permission === 'denied' &&
       !openSystemSettings &&
-      'To allow them, open this site’s settings from the icon beside the address. Phone browsers can’t show them.',
+      'To allow them, open this site’s settings from the icon beside the address.',
     permission !== 'granted' && 'Reminders still show inside the app.',
     limitation,
   ].filter(Boolean);

@@ -1,19 +1,17 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, TextInput } from 'react-native';
 
+import { RevealEnd } from '../../components/copies/Confirm';
 import { Screen } from '../../components/Screen';
 import { useRuntime, useStoreState } from '../../hooks/useRuntime';
 import { layout } from '../../theme/layout';
 import { space } from '../../theme/metrics';
 import { Card } from '../../ui/Card';
 import { SectionLabel } from '../../ui/SectionLabel';
-import { Text } from '../../ui/Text';
-import { RevealEnd } from './Confirm';
-import { Copies } from './Copies';
-import { DeleteAll } from './DeleteAll';
 import { OpenAtLogin } from './OpenAtLogin';
 import { PermissionCard } from './PermissionCard';
 import { ToggleRow } from './ToggleRow';
+import { YourData } from './YourData';
 
 export function SettingsScreen(): ReactNode {
   const { liveActivity, openAtLogin } = useRuntime().services;
@@ -59,13 +57,11 @@ export function SettingsScreen(): ReactNode {
             {openAtLogin && <OpenAtLogin setting={openAtLogin} />}
           </Card>
           <SectionLabel style={styles.section}>Your data</SectionLabel>
-          <Text variant="small" tone="textSecondary">
-            Everything stays on this device.
-          </Text>
+
           <RevealEnd
             value={() => scroll.current?.scrollToEnd({ animated: false })}
           >
-            <Copies whileIdle={<DeleteAll />} />
+            <YourData />
           </RevealEnd>
         </ScrollView>
       )}

@@ -1,41 +1,84 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { CalmPage } from '../../components/CalmPage';
 import { LogDetails } from '../../components/LogDetails';
+import { Toast } from '../../components/toasts/Toast';
+import { useRuntime, useStoreState } from '../../hooks/useRuntime';
 import type { Phase } from '../../store/state';
 import { Button } from '../../ui/Button';
+import { WaysOut } from './WaysOut';
+
+const WORDS = {
+  elsewhere: [
+    'The app is open in another tab',
+    'It works in one tab at a time. Your timer and tasks come with you.',
+  ],
+  damaged: [
+    'Your data is damaged or missing',
+    'Whichever way you go on, the file as it is now is kept.',
+  ],
+  newer: [
+    'Your data is from a newer version',
+    'It has been left untouched. Update the app to carry on.',
+  ],
+  unreadable: [
+    'Couldn’t open your data',
+    'It has been left untouched. Storage may be full or busy. Free some space, then try again.',
+  ],
+  unsupported: [
+    'This browser can’t keep your data',
+    'The app needs a browser’s private file storage, which is missing or blocked here. Use an ordinary window at an HTTPS address, allow site data, or try another browser.',
+  ],
+  unloaded: [
+    'Part of the app didn’t load',
+    'Your data is untouched. Check your connection, then try again.',
+  ],
+} as const;
 
 /** Shown in place of the app when its data cannot be used here. */
 export function UnavailableScreen({ phase }: { phase: Phase }): ReactNode {
-  if (phase.name === 'elsewhere') {
-    return (
-      <CalmPage
-        title="The app is open in another tab"
-        explanation="It works in one tab at a time. Your timer and tasks come with you."
-      >
+  const { actions, services } = useRuntime();
+  const message = useStoreState((state) => state.message);
+  const [showsWaysOut, setShowsWaysOut] = useState(false);
+  if (phase.name === 'opening' || phase.name === 'ready') return null;
+  const [title, explanation] = WORDS[phase.name];
+
+  function wayOn(): ReactNode {
+    if (phase.name === 'elsewhere')
+      return (
         <Button
           label="Move it here"
           kind="primary"
           size="large"
           onPress={phase.moveHere}
         />
-      </CalmPage>
-    );
-  }
-  if (phase.name === 'newer') {
+      );
+    if (phase.name === 'damaged' || showsWaysOut) return <WaysOut />;
     return (
-      <CalmPage
-        title="Your data is from a newer version"
-        explanation="It has been left untouched. Update the app to carry on."
-      />
+      <>
+        <Button
+          label="Try again"
+          kind="primary"
+          size="large"
+          onPress={services.restart ?? actions.tryAgain}
+        />
+        {/* Damage can pass for either of these. */}
+        {(phase.name === 'newer' || phase.name === 'unreadable') && (
+          <Button
+            label="Other ways on"
+            kind="ghost"
+            onPress={() => setShowsWaysOut(true)}
+          />
+        )}
+      </>
     );
   }
+
   return (
-    <CalmPage
-      title="Couldn’t open your data"
-      explanation="It has been left untouched. Storage may be full or blocked, or the file may be damaged. Free some space or allow storage, then open the app again."
-    >
-      <LogDetails />
+    <CalmPage title={title} explanation={explanation}>
+      {wayOn()}
+      {phase.name !== 'elsewhere' && message && <Toast {...message} />}
+      {phase.name !== 'elsewhere' && <LogDetails />}
     </CalmPage>
   );
 }

@@ -3,9 +3,9 @@ import type { Files } from '../types';
 const DOWNLOAD_GRACE_MS = 60_000;
 
 export const browserFiles: Files = {
-  async save(name, text) {
+  async save(name, parts) {
     const href = URL.createObjectURL(
-      new Blob([text], { type: 'application/json' }),
+      new Blob(parts, { type: 'application/octet-stream' }),
     );
     Object.assign(document.createElement('a'), {
       href,

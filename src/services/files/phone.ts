@@ -3,12 +3,20 @@ import { Platform } from 'react-native';
 import type { StateStorage } from 'zustand/middleware';
 
 import type { Files } from '../types';
+import { joinParts } from './joinParts';
 
 export const phoneFiles: Files = {
   // Straight into the folder that the user picks, so no copy lingers in the app's own storage.
-  async save(name, text) {
+  async save(name, parts) {
     const folder = await Directory.pickDirectoryAsync().catch(() => null);
-    folder?.createFile(name, 'application/json').write(text);
+    folder
+      ?.createFile(
+        name,
+        name.endsWith('.json')
+          ? 'application/json'
+          : 'application/octet-stream',
+      )
+      .write(joinParts(parts));
     return folder !== null;
   },
 

@@ -1,50 +1,117 @@
+import { activeWorker } from '../offline';
 import type { Basics } from '../types';
 import { createInProcessReminders, type ShowNotification } from './inProcess';
-import { bodyWithNote } from './notification';
-import type { Permission, Reminders } from './types';
+import {
+  answerOf,
+  bodyWithNote,
+  REMINDER_WORDS,
+  type ReminderNotification,
+} from './notification';
+import type { Answer, AnswerListener, Permission, Reminders } from './types';
+
+/** Only a service worker's notifications have buttons, and only in some browsers. */
+const mostButtons = () =>
+  (Notification as { maxActions?: number }).maxActions ?? 0;
+
+/** With no buttons, the click itself goes back. */
+const clickAnswer = (
+  { kind }: ReminderNotification,
+  hasButtons: boolean,
+): Answer => (kind === 'return' && !hasButtons ? 'accept' : 'open');
 
 const show: ShowNotification = async (content, answer) => {
-  const notification = new Notification(content.title, {
+  const options = {
     body: bodyWithNote(content),
     tag: content.id,
-  });
+    icon: '/icon-192.png',
+  };
+  const worker = await activeWorker();
+  if (worker) {
+    const actions = Object.entries(REMINDER_WORDS[content.kind].answers)
+      .slice(0, mostButtons())
+      .map(([action, title]) => ({ action, title }));
+    await worker.showNotification(content.title, {
+      ...options,
+      actions,
+      data: clickAnswer(content, actions.length > 0),
+    } as NotificationOptions);
+    return () => {};
+  }
+
+  // A first visit, or a private window.
+  const notification = new Notification(content.title, options);
+  const close = () => notification.close();
   notification.onclick = () => {
     window.focus();
-    // A page's notifications have no buttons, so the click itself goes back.
-    answer(content.kind === 'return' ? 'accept' : 'open');
-    notification.close();
+    answer(clickAnswer(content, false));
+    close();
   };
-  return () => notification.close();
+  // Once the page has gone, nothing can answer it.
+  window.addEventListener('pagehide', close);
+  return close;
 };
 
+/** They outlive the page. */
+const shownByWorker = async (tag?: string) =>
+  (await (await activeWorker())?.getNotifications?.({ tag })) ?? [];
+
 function readPermission(): Permission {
-  // Phone browsers notify only from a service worker, which has no timers.
-  if (!('Notification' in window) || navigator.userAgent.includes('Android'))
-    return 'denied';
+  if (!('Notification' in window)) return 'denied';
   const { permission } = Notification;
   return permission === 'default' ? 'undetermined' : permission;
 }
 
-let justRead: Permission | null = null;
+function limitation(): string {
+  if (!('Notification' in window))
+    return 'This browser can’t send notifications, so reminders show only in the app.';
+  return navigator.userAgent.includes('Mobile')
+    ? 'Reminders come only while this page is running, and a phone may stop it in the background.'
+    : 'Reminders come only while this tab is open.';
+}
 
-/** Each reading blocks the page, so a run of reminders shares one. */
-async function permissionStatus(): Promise<Permission> {
-  if (!justRead) setTimeout(() => (justRead = null));
-  return (justRead ??= readPermission());
+/** The worker posts an answer to an open page, or opens one with it in the address. */
+function onWorkerAnswer(listener: AnswerListener): () => void {
+  const hear = ({ data }: MessageEvent) =>
+    data?.reminder && void listener(data.reminder, answerOf(data.answer));
+  const launching = Object.fromEntries(
+    new URLSearchParams(location.hash.slice(1)),
+  );
+  if (launching.reminder) {
+    history.replaceState(null, '', location.pathname);
+    hear(new MessageEvent('message', { data: launching }));
+  }
+  navigator.serviceWorker?.addEventListener('message', hear);
+  return () => navigator.serviceWorker?.removeEventListener('message', hear);
 }
 
 export function createBrowserReminders(basics: Basics): Reminders {
-  const reminders = createInProcessReminders(basics, show, permissionStatus);
-  // Once the page has gone, nothing can answer its notifications or take them down.
-  window.addEventListener('pagehide', async () =>
-    (await reminders.heldIds()).forEach(reminders.cancel),
-  );
+  let justRead: Permission | null = null;
+
+  // Each reading blocks the page, so a run of reminders shares one.
+  async function permissionStatus(): Promise<Permission> {
+    if (!justRead) setTimeout(() => (justRead = null));
+    return (justRead ??= readPermission());
+  }
+
+  const inPage = createInProcessReminders(basics, show, permissionStatus);
   return {
-    ...reminders,
+    ...inPage,
+    heldIds: async () => [
+      ...(await inPage.heldIds()),
+      ...(await shownByWorker()).map(({ tag }) => tag),
+    ],
+    async cancel(id) {
+      await inPage.cancel(id);
+      for (const shown of await shownByWorker(id)) shown.close();
+    },
+    onAnswer(listener) {
+      const stops = [inPage.onAnswer(listener), onWorkerAnswer(listener)];
+      return () => stops.forEach((stop) => stop());
+    },
     async requestPermission() {
       await Notification.requestPermission();
       justRead = null;
     },
-    limitation: 'Reminders come only while this tab is open.',
+    limitation: limitation(),
   };
 }

@@ -1,5 +1,8 @@
+import { MAIN_FILE } from '../../db/files';
 import { countTasks, readRecords } from '../../db/reads';
+import { eraseCopies } from '../../db/safetyCopy';
 import type { MendedCopy } from '../../domain/copies/mending';
+import type { Progress } from '../../domain/copies/progress';
 import {
   checkCopySize,
   copyFileName,
@@ -9,6 +12,7 @@ import type { Change } from '../../domain/model/change';
 import type { Toggle } from '../../domain/model/records';
 import { Refusal } from '../../domain/model/refusal';
 import { setToggle } from '../../domain/tasks/editing';
+import type { PickedFile } from '../../services/types';
 import { NO_DRAFTS } from '../drafts';
 import { confirmation, NO_TASK_REFERENCES, problem } from '../state';
 import type { ActionTools } from './tools';
@@ -16,6 +20,8 @@ import type { ActionTools } from './tools';
 /** A copy that has passed every check, and waits for the user's Replace. */
 export interface CheckedCopy extends MendedCopy {
   tasksHere: number;
+  /** The safety copy of what it replaces, which is taken while the user decides. */
+  safeguarded: Promise<void>;
 }
 
 export interface DataActions {
@@ -24,8 +30,12 @@ export interface DataActions {
   /** Null if the user cancels. Rejects with a `Refusal` that names what is wrong with the file. */
   chooseCopy(): Promise<CheckedCopy | null>;
   restoreCopy(copy: CheckedCopy): Promise<boolean>;
+  /** Ends the saving, checking or restoring under way, with nothing changed. */
+  stopWork(): void;
   deleteAllData(): Promise<boolean>;
 }
+
+class Stopped extends Refusal {}
 
 export function createDataActions({
   commit,
@@ -33,20 +43,64 @@ export function createDataActions({
   store,
   drafts,
   services,
+  database,
+  safekeeping,
   loadHistory,
 }: ActionTools): DataActions {
-  const { log } = services;
+  const { log, databaseFiles: files } = services;
+  let isStopping = false;
+
+  /** Shows how far it has got. Each report lets the screen draw, and is a chance to stop. */
+  async function showing<Result>(
+    doing: string,
+    work: (report: Progress) => Promise<Result>,
+  ): Promise<Result> {
+    isStopping = false;
+    let shownAt = performance.now();
+    store.setState({ work: { doing, share: 0 } });
+    try {
+      return await work(async (share) => {
+        if (share === 1 || performance.now() - shownAt > 50) {
+          store.setState({ work: { doing, share } });
+          // The last report withdraws Cancel, since what follows cannot be stopped.
+          if (share < 1) await new Promise((resolve) => setTimeout(resolve));
+          shownAt = performance.now();
+        }
+        if (isStopping) throw new Stopped('Stopped. Nothing was changed.');
+      });
+    } finally {
+      store.setState({ work: null });
+    }
+  }
 
   async function replaceEverything(
     records: Change,
     whenDone: string,
+    report?: Progress,
   ): Promise<boolean> {
     const isSaved = await commit(
       () => ({ ...records, replacesEverything: true }),
       () => ({ ...NO_TASK_REFERENCES, ...confirmation(whenDone) }),
+      report,
     );
     if (isSaved) void loadHistory();
     return isSaved;
+  }
+
+  async function erase(): Promise<boolean> {
+    await eraseCopies(files);
+    const whenDone = 'All data is deleted.';
+    // Overwriting needs room for a journal, and a sound file. Removing the file needs neither.
+    if (
+      !(await replaceEverything({}, whenDone)) &&
+      !(await database.open(() => files.remove(MAIN_FILE)))
+    )
+      return false;
+    store.setState(confirmation(whenDone));
+    database.rememberHadData(false);
+    drafts.setState(NO_DRAFTS);
+    log.clear();
+    return true;
   }
 
   return {
@@ -54,28 +108,48 @@ export function createDataActions({
 
     async saveCopy() {
       try {
-        const text = writeCopy(await queue(readRecords), Date.now());
-        if (await services.files.save(copyFileName(Date.now()), text))
+        const parts = await showing('Saving your copy', async (report) =>
+          writeCopy(
+            await queue((sql) =>
+              readRecords(sql, (share) => report(share / 2)),
+            ),
+            Date.now(),
+            (share) => report((1 + share) / 2),
+          ),
+        );
+        if (await services.files.save(copyFileName(Date.now()), parts))
           store.setState(confirmation('Your copy is saved.'));
       } catch (error) {
-        log.error('saving a copy', error);
-        store.setState(problem("Couldn't save the copy — try again"));
+        if (!(error instanceof Refusal)) log.error('saving a copy', error);
+        store.setState(
+          problem(
+            error instanceof Refusal
+              ? error.message
+              : "Couldn't save the copy — try again",
+          ),
+        );
       }
     },
 
     async chooseCopy() {
-      let file;
+      let file: PickedFile | null = null;
       try {
-        file = await services.files.pick();
-        if (!file) return null;
-        checkCopySize(file.size);
-        // Loaded on demand, since the schema library is large and seldom needed.
-        const { readCopy } = await import('../../domain/copies/copyReader');
+        const picked = (file = await services.files.pick());
+        if (!picked) return null;
+        checkCopySize(picked.size);
+        const copy = await showing('Checking the copy', async (report) => {
+          // Loaded on demand, since the schema library is large and seldom needed.
+          const { readCopy } = await import('../../domain/copies/copyReader');
+          return readCopy(await picked.read(), Date.now(), report);
+        });
+        const isReady = store.getState().phase.name === 'ready';
         return {
-          ...readCopy(await file.read(), Date.now()),
-          tasksHere: await queue(countTasks),
+          ...copy,
+          tasksHere: isReady ? await queue(countTasks) : 0,
+          safeguarded: safekeeping.takeNow(),
         };
       } catch (error) {
+        if (error instanceof Stopped) return null;
         if (error instanceof Refusal) throw error;
         log.error('reading a copy', error);
         throw new Refusal("That file couldn't be read. Try choosing it again.");
@@ -84,15 +158,19 @@ export function createDataActions({
       }
     },
 
-    restoreCopy: ({ records }) =>
-      replaceEverything(records, 'Your copy is restored.'),
+    restoreCopy: ({ records, safeguarded }) =>
+      showing('Restoring the copy', async (report) => {
+        await safeguarded;
+        return replaceEverything(records, 'Your copy is restored.', report);
+      }),
 
-    async deleteAllData() {
-      const isErased = await replaceEverything({}, 'All data is deleted.');
-      if (!isErased) return false;
-      drafts.setState(NO_DRAFTS);
-      log.clear();
-      return true;
-    },
+    stopWork: () => void (isStopping = true),
+
+    deleteAllData: () =>
+      safekeeping.alone(erase).catch((error) => {
+        log.error('deleting all data', error);
+        store.setState(problem("Couldn't delete it all — try again"));
+        return false;
+      }),
   };
 }

@@ -1,6 +1,8 @@
 import type { Queue } from '../../db/queue';
 import type { Services } from '../../services/types';
+import type { Database } from '../database';
 import type { DraftStore } from '../drafts';
+import type { Safekeeping } from '../safekeeping';
 import type { AppStore } from '../state';
 import type { SystemSync } from '../systemSync';
 import type { Writer } from '../writer';
@@ -11,6 +13,8 @@ export interface ActionTools extends Writer {
   drafts: DraftStore;
   services: Services;
   queue: Queue;
+  database: Database;
+  safekeeping: Safekeeping;
   sync: SystemSync;
   finishWrites(): Promise<void>;
   loadHistory(): Promise<void>;

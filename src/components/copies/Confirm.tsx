@@ -9,13 +9,13 @@ import { Text } from '../../ui/Text';
 interface Props {
   warning: string;
   action: string;
-  isDisabled: boolean;
+  isDisabled?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
   children?: ReactNode;
 }
 
-/** Scrolls Settings to its end, where each confirmation opens. */
+/** Scrolls the screen to its end, where each confirmation opens. */
 export const RevealEnd = createContext(() => {});
 
 /** The last step before something that cannot be undone. */

@@ -1,0 +1,142 @@
+import { appendFileSync, cpSync, readFileSync } from 'node:fs';
+import { test as base, expect } from '@playwright/test';
+
+import { writeServiceWorker } from '../scripts/lib/offline.mjs';
+import { serve } from '../scripts/lib/server.mjs';
+import { drive } from './app.mjs';
+
+/** A build on a server of its own, visited once. Nothing is stood in for. */
+const test = base.extend({
+  serviceWorkers: 'allow',
+  permissions: [['notifications'], { option: true }],
+  async site({ page }, run, { outputDir }) {
+    const folder = `${outputDir}/build`;
+    cpSync('dist', folder, { recursive: true });
+    const { server, url } = await serve(0, folder);
+    const stop = () => server.close().closeAllConnections();
+    await page.goto(url);
+    await drive(page).start('Draft report');
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await run({ folder, url, stop });
+    stop();
+  },
+});
+
+test('after one visit it opens, and restores a copy, with no server', async ({
+  site,
+  page,
+}) => {
+  const app = drive(page);
+  site.stop();
+  await page.goto(`${site.url}/backlog`);
+  await expect(app.button('Running: Draft report')).toBeVisible();
+  await app.restore(
+    JSON.parse(
+      readFileSync('__tests__/fixtures/copy-format-1.json', 'utf8').replaceAll(
+        '2027-',
+        '2025-',
+      ),
+    ),
+  );
+  await app.isOn('Reply to landlord');
+});
+
+test('it can be installed', async ({ site, page, context }) => {
+  const { installabilityErrors } = await (
+    await context.newCDPSession(page)
+  ).send('Page.getInstallabilityErrors');
+  expect(
+    installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito'),
+    site.url,
+  ).toEqual([]);
+});
+
+test('a new build leaves an open tab alone, then takes over whole at a launch', async ({
+  site,
+  page,
+}) => {
+  const app = drive(page);
+  const isNew = () => page.locator('#second-build').count();
+  const cached = () =>
+    page.evaluate(
+      async () =>
+        (await (await caches.open((await caches.keys())[0])).keys()).length,
+    );
+  const before = await cached();
+  appendFileSync(`${site.folder}/index.html`, '<i id="second-build"></i>');
+  await writeServiceWorker(site.folder);
+  await page.evaluate(async () =>
+    (await navigator.serviceWorker.ready).update(),
+  );
+  await expect
+    .poll(() =>
+      page.evaluate(
+        async () => (await navigator.serviceWorker.ready).waiting?.state,
+      ),
+    )
+    .toBe('installed');
+
+  await app.switchTo('Call');
+  expect(await isNew()).toBe(0);
+  await page.reload();
+  await expect.poll(() => isNew().catch(() => 0)).toBe(1);
+  await expect(app.button('Resume Draft report')).toBeVisible();
+  await expect.poll(cached).toBe(before);
+});
+
+test('a real notification has buttons, outlives the page, and acts once', async ({
+  site,
+  page,
+  context,
+}) => {
+  const app = drive(page);
+  const [worker] = context.serviceWorkers();
+  const shown = () =>
+    worker.evaluate(async () =>
+      (await self.registration.getNotifications()).map(
+        ({ title, body, actions }) => [
+          title,
+          body,
+          ...actions.map((action) => action.title),
+        ],
+      ),
+    );
+  await app.tab('Backlog');
+  await app.add('Take meds in 1 minute');
+  await expect(app.button('Edit Take meds')).toBeVisible();
+  await page.evaluate(() => {
+    const { now } = Date;
+    Date.now = () => now() + 61_000;
+  });
+  await expect
+    .poll(shown)
+    .toEqual([['Ready for this?', 'Take meds', 'Done', 'In 15 min']]);
+
+  await worker.evaluate(async () => {
+    const [notification] = await self.registration.getNotifications();
+    await Promise.all(
+      [1, 2].map(() => self.passOn({ notification, action: 'done' })),
+    );
+  });
+  await expect(page.getByText('Finished “Take meds”')).toBeVisible();
+  await expect(app.button('Running: Draft report'), site.url).toBeVisible();
+  await expect.poll(shown).toEqual([]);
+});
+
+test('persistence is asked for after the first task, and a refusal is told', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    window.timesAsked = 0;
+    navigator.storage.persist = async () => !++window.timesAsked;
+  });
+  await page.goto('/settings');
+  await expect(
+    page.getByText('Everything stays on this device.', { exact: true }),
+  ).toBeVisible();
+  expect(await page.evaluate(() => window.timesAsked)).toBe(0);
+  await drive(page).tab('Focus');
+  await drive(page).start('Draft report');
+  await drive(page).tab('Settings');
+  await expect(page.getByText('This browser may clear it')).toBeVisible();
+});
