@@ -1,7 +1,7 @@
 import { invoke } from '@tauri-apps/api/core';
 import { register } from '@tauri-apps/plugin-global-shortcut';
 
-import { on, send, showWindow } from '../../src/services/desktopShell';
+import { on, showWindow } from '../../src/services/desktopShell';
 import type { Runtime } from '../../src/store/runtime';
 import { APP_ROWS, menuRows, trayTitle, type Command } from './menuRows';
 
@@ -21,13 +21,11 @@ function whenChanged(command: string): (args: Record<string, unknown>) => void {
   };
 }
 
-/** Runs the tray and the popover from the main window's store, whether or not that window shows. */
-export function startMenuBar({
-  store,
-  actions,
-  services,
-  finishWrites,
-}: Runtime): void {
+/** Runs the tray and the shortcut from the main window's store, whether or not that window shows. */
+export function startMenuBar(
+  { store, actions, services, finishWrites }: Runtime,
+  openPopover: () => Promise<void>,
+): void {
   const setTitle = whenChanged('set_tray_title');
   const setMenu = whenChanged('set_tray_menu');
 
@@ -37,11 +35,6 @@ export function startMenuBar({
     setMenu({
       rows: phase.name === 'ready' ? menuRows(workspace, Date.now()) : APP_ROWS,
     });
-  }
-
-  async function openPopover(): Promise<void> {
-    await send('popover', 'popover-opened', store.getState().workspace);
-    await showWindow('popover');
   }
 
   const commands: Record<Command, (taskId: string) => Promise<unknown>> = {
@@ -60,20 +53,17 @@ export function startMenuBar({
     if ((await commands[command as Command]?.(taskId)) === false)
       await showWindow('main');
   });
-  on('start-typed', async (title) => {
-    const isSaved = await actions.start(title);
-    await send(
-      'popover',
-      'start-result',
-      isSaved ? null : (store.getState().message?.text ?? null),
-    );
-  });
   on('heartbeat', refresh);
-  store.subscribe(refresh);
+  store.subscribe(({ phase }, before) => {
+    refresh();
+    // With no window open, reminders would otherwise stop without a word.
+    if (phase !== before.phase && phase.name !== 'ready')
+      void showWindow('main');
+  });
 
   // Another program may have the shortcut. The menu still opens the popover.
   register(
     shortcut(),
-    ({ state }) => state === 'Pressed' && commands.popover(''),
+    ({ state }) => state === 'Pressed' && openPopover(),
   ).catch(services.log.caught('taking the shortcut'));
 }

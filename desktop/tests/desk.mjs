@@ -155,6 +155,7 @@ export async function kill(app) {
   );
 }
 
+/** A tab in the text moves to the next control. */
 export async function typeInto(window, text) {
   await until(() => activeWindow() === window);
   // The web view takes the keyboard a moment after its window does.
@@ -164,13 +165,13 @@ export async function typeInto(window, text) {
   await until(() => !isShowing(window));
 }
 
+export const dataFile = (name) =>
+  join(process.env.XDG_DATA_HOME, 'app.taskswitchingtimer.desktop', name);
+
 /** Reads a copy, since this SQLite build does not share the app's file locks. */
-export function query(statement) {
+export function query(statement, file = 'tasks.db') {
   const copy = join(HOME, 'copy.db');
-  cpSync(
-    join(process.env.XDG_DATA_HOME, 'app.taskswitchingtimer.desktop/tasks.db'),
-    copy,
-  );
+  cpSync(dataFile(file), copy);
   const database = new sqlite.Database(copy);
   try {
     return database.all(statement);

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { after, before, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import * as desk from './desk.mjs';
 
@@ -108,6 +110,25 @@ test('Resume and Done work from the menu', async () => {
   assert.equal(statuses(), 'parked,done,active');
 });
 
+test('the popover saves a thought for later, and switches with a note', async () => {
+  await choose('Switch…');
+  await desk.typeInto(POPOVER, 'Ring the vet in 2 hours\t\t\t');
+  assert.equal(statuses(), 'parked,done,active,backlog');
+  const [{ title, wait }] = query(
+    "SELECT title, dueAt - createdAt AS wait FROM tasks WHERE status = 'backlog'",
+  );
+  assert.deepEqual([title, wait], ['Ring the vet', 2 * 3_600_000]);
+
+  await choose('Switch…');
+  await desk.typeInto(POPOVER, 'ring the vet\tAt the gate');
+  assert.equal(statuses(), 'parked,done,parked,active');
+  assert.equal(
+    query('SELECT max(note) AS note FROM tasks')[0].note,
+    'At the gate',
+  );
+  assert.equal(isShowing(MAIN_WINDOW), false);
+});
+
 test('a second launch raises the first', async () => {
   assert.deepEqual(await once(desk.startApp(), 'exit'), [0, null]);
   await until(() => isShowing(MAIN_WINDOW));
@@ -119,6 +140,21 @@ test('it survives kill -9', async () => {
   app = await desk.launch();
   assert.deepEqual(menu(), rows);
   await until(() => trayTitle() > title);
+});
+
+test('a damaged file is set aside for the safety copy', async () => {
+  const kept = query('SELECT title FROM tasks', 'safety-1.db');
+  await desk.kill(app);
+  const damaged = readFileSync(desk.dataFile('tasks.db')).fill(0xa5, 0, 16);
+  writeFileSync(desk.dataFile('tasks.db'), damaged);
+  app = desk.startApp();
+  await until(() => activeWindow() === MAIN_WINDOW && menu().length > 0);
+  // The safety copy is the page's first button, once the copy has been checked.
+  await sleep(3000);
+  run('xdotool', 'key', 'Tab', 'Return');
+  await until(() => menu().includes('Switch…'));
+  assert.deepEqual(query('SELECT title FROM tasks'), kept);
+  assert.deepEqual(readFileSync(desk.dataFile('damaged.db')), damaged);
 });
 
 test('it listens on no network port, and quits', async () => {
