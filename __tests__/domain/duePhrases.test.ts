@@ -176,6 +176,7 @@ test.each(
   23:40 | Take meds tonight | Take meds @ 01-06 23:59 | none
   23:40 | Laundry at 12:15 | Laundry @ 01-07 00:15 | 01-07 12:15
   00:10 | Bed tonight at 1 | Bed @ 01-06 01:00 | none
+  03:10 | Call mum tomorrow at 5 | Call mum @ 01-06 17:00 | 01-07 17:00
   00:30 | Call the plumber tomorrow at 10am | Call the plumber @ 01-06 10:00 | 01-07 10:00
 `),
 )('at %s, %s', (clock, typed, expected, other) => {

@@ -8,6 +8,20 @@ export interface Sql {
   query<Row>(statement: string, params?: SqlValue[]): Promise<Row[]>;
 }
 
+/** Rows cross from SQLite as one JSON value, because each platform's bridge costs far more per value than JSON does. */
+export async function queryJson<Row>(
+  sql: Sql,
+  row: string,
+  from: string,
+  params?: SqlValue[],
+): Promise<Row[]> {
+  const [result] = await sql.query<{ json: string }>(
+    `SELECT json_group_array(${row}) AS json FROM ${from}`,
+    params,
+  );
+  return JSON.parse(result?.json ?? '[]') as Row[];
+}
+
 /** SQLite could not do what it was asked, as against a fault in the app. */
 export class StorageError extends Error {
   name = 'StorageError';

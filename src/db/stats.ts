@@ -6,12 +6,11 @@ import {
   type Counts,
   type DayEntry,
   type Period,
-  type Span,
   type Stats,
 } from '../domain/stats/stats';
 import { dayStart } from '../domain/time/calendar';
 import { LIVE_SESSION, LIVE_SWITCH } from './reads';
-import type { Sql } from './sql';
+import { queryJson, type Sql } from './sql';
 
 export async function readStats(
   sql: Sql,
@@ -34,11 +33,14 @@ export async function readStats(
      FROM tasks WHERE status = 'done' AND ${within('completedAt')}`,
     periodBounds(period, now),
   );
-  const spans = await sql.query<Span>(
-    `SELECT startedAt, endedAt FROM sessions WHERE endedAt > ? AND ${LIVE_SESSION}
-     UNION ALL SELECT startedAt, endedAt FROM sessions WHERE endedAt IS NULL`,
+  const ends = await queryJson<[Instant, Instant | null]>(
+    sql,
+    'json_array(startedAt, endedAt)',
+    `(SELECT * FROM (SELECT startedAt, endedAt FROM sessions WHERE endedAt > ? AND ${LIVE_SESSION} ORDER BY endedAt, startedAt)
+      UNION ALL SELECT startedAt, endedAt FROM sessions WHERE endedAt IS NULL)`,
     [chartStart(period, now)],
   );
+  const spans = ends.map(([startedAt, endedAt]) => ({ startedAt, endedAt }));
   // An aggregate always gives one row.
   return summarise(period, counts as Counts, spans, now);
 }
@@ -50,20 +52,20 @@ export async function readDay(
   now: Instant,
 ): Promise<DayEntry[]> {
   // Sessions never overlap, so only the first to end after the day can reach back into it.
-  const [row] = await sql.query<{ json: string }>(
-    `WITH spans AS (
-       SELECT taskId, max(startedAt, ?1) AS begins, min(coalesce(endedAt, ?3), ?2) AS ends FROM sessions
-       WHERE startedAt < ?2 AND (endedAt IS NULL OR (endedAt > ?1
-         AND endedAt <= coalesce((SELECT min(endedAt) FROM sessions WHERE endedAt > ?2), ?2)))
-       UNION ALL SELECT id, NULL, NULL FROM tasks WHERE status = 'done' AND completedAt >= ?1 AND completedAt < ?2)
-     SELECT json_group_array(json_object('id', id, 'title', title, 'status', status, 'completedAt', completedAt,
-       'ms', ms, 'parts', parts, 'from', begins, 'to', ends)) AS json
-     FROM (SELECT taskId, total(ends - begins) AS ms, count(begins) AS parts, min(begins) AS begins, max(ends) AS ends FROM spans GROUP BY taskId)
+  const entries = await queryJson<DayEntry>(
+    sql,
+    `json_object('id', id, 'title', title, 'status', status, 'completedAt', completedAt,
+       'ms', ms, 'parts', parts, 'from', begins, 'to', ends)`,
+    `(SELECT taskId, total(ends - begins) AS ms, count(begins) AS parts, min(begins) AS begins, max(ends) AS ends
+      FROM (
+        SELECT taskId, max(startedAt, ?1) AS begins, min(coalesce(endedAt, ?3), ?2) AS ends FROM sessions
+        WHERE startedAt < ?2 AND (endedAt IS NULL OR (endedAt > ?1
+          AND endedAt <= coalesce((SELECT min(endedAt) FROM sessions WHERE endedAt > ?2), ?2)))
+        UNION ALL SELECT id, NULL, NULL FROM tasks WHERE status = 'done' AND completedAt >= ?1 AND completedAt < ?2)
+      GROUP BY taskId)
      JOIN tasks ON id = taskId WHERE status != 'deleted'`,
     [day, dayStart(day, 1), now],
   );
   const began = ({ from, completedAt }: DayEntry) => from ?? completedAt ?? 0;
-  return (JSON.parse(row?.json ?? '[]') as DayEntry[]).sort(
-    (a, b) => began(a) - began(b),
-  );
+  return entries.sort((a, b) => began(a) - began(b));
 }

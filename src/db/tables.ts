@@ -5,7 +5,7 @@ import type {
   Switch,
   Task,
 } from '../domain/model/records';
-import type { Sql, SqlValue } from './sql';
+import { queryJson, type Sql, type SqlValue } from './sql';
 
 export interface Table<Row> {
   /** In the order that the rows were first written. */
@@ -20,10 +20,7 @@ const AS_JSON = {
   list: (column: string) => `json(${column})`,
 };
 
-/**
- * Rows cross to SQLite as one JSON value, because each platform's bridge costs
- * far more per value than JSON does.
- */
+/** Rows cross as one JSON value, both ways. */
 function table<Row>(
   name: string,
   kinds: Record<keyof Row, keyof typeof AS_JSON>,
@@ -40,14 +37,13 @@ function table<Row>(
     ON CONFLICT (id) DO UPDATE SET ${updates}`;
 
   return {
-    async select(sql, where = 'true', params = []) {
-      const [result] = await sql.query<{ json: string }>(
-        `SELECT json_group_array(json_object(${fields})) AS json
-         FROM (SELECT * FROM ${name} WHERE ${where} ORDER BY +rowid)`,
+    select: (sql, where = 'true', params = []) =>
+      queryJson<Row>(
+        sql,
+        `json_object(${fields})`,
+        `(SELECT * FROM ${name} WHERE ${where} ORDER BY +rowid)`,
         params,
-      );
-      return JSON.parse(result?.json ?? '[]') as Row[];
-    },
+      ),
     async save(sql, rows = []) {
       if (rows.length > 0)
         await sql.query(upsert, [

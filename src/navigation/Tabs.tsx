@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Screen } from '../components/Screen';
@@ -51,6 +52,8 @@ export function Tabs(): ReactNode {
 
   return (
     <Tab.Navigator
+      // A browser's Back goes through every tab visited. Android's goes to Focus.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{
         headerShown: false,

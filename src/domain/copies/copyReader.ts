@@ -1,9 +1,9 @@
-import type { ZodMiniType } from 'zod/mini';
+import { safeParse } from 'valibot';
 
 import type { Instant, Records } from '../model/records';
 import { Refusal } from '../model/refusal';
 import { findBrokenRule } from './copyRules';
-import { listSchemas, outlineSchema } from './copySchema';
+import { listSchemas, outlineSchema, type Schema } from './copySchema';
 import { describePlace } from './faultWords';
 import { upgradeFormat1 } from './format1';
 import { mendSessions, type MendedCopy } from './mending';
@@ -55,14 +55,15 @@ const damaged = (fault: string) =>
   new Refusal(`That copy is damaged: ${fault}.`);
 
 function accept<Value>(
-  schema: ZodMiniType<Value>,
+  schema: Schema<Value>,
   part: unknown,
   place = (path: PropertyKey[]) => path,
 ): Value {
-  const result = schema.safeParse(part);
-  if (result.success) return result.data;
-  const [issue] = result.error.issues;
-  throw damaged(`${describePlace(place(issue?.path ?? []))} ${issue?.message}`);
+  const result = safeParse(schema, part, { abortEarly: true });
+  if (result.success) return result.output;
+  const [{ path = [], message }] = result.issues;
+  const keys = path.map(({ key }) => key as PropertyKey);
+  throw damaged(`${describePlace(place(keys))} ${message}`);
 }
 
 /** Checks the whole file, and throws a `Refusal` that names the first fault. */

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import {
   DEFAULT_SETTINGS,
@@ -16,64 +16,70 @@ import {
 } from '../titles/titles';
 import type { RecordList } from './progress';
 
+export type Schema<Value> = v.GenericSchema<unknown, Value>;
+
 // Each message follows a field's name, as in "title should be…".
-const id = z
-  .string("isn't readable")
-  .check(z.regex(/^[\w.:-]{1,100}$/, "isn't readable"));
+const UNREADABLE = "is missing or isn't readable";
+const id = v.pipe(
+  v.string(UNREADABLE),
+  v.regex(/^[\w.:-]{1,100}$/, UNREADABLE),
+);
 
 const NOT_A_TIME =
   'should be a date and time with a zone, like 2027-01-06T14:00:00Z';
+// Other tools write a space for the T, and offsets such as +0100.
+const INSTANT =
+  /^(\d{4}-\d\d-(\d\d))[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(?:Z|([+-]\d\d):?(\d\d))$/;
 
-const instant = z.pipe(
-  z.pipe(
-    // Other tools write a space for the T, and offsets such as +0100.
-    z
-      .string(NOT_A_TIME)
-      .check(
-        z.overwrite((text) =>
-          text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
-        ),
-      ),
-    z.iso.datetime({ offset: true, error: NOT_A_TIME }),
-  ),
-  z.transform((text) => Date.parse(text)),
+function toInstant(text: string): number {
+  const [, date = '', day, time, hours = '+00', minutes = '00'] =
+    INSTANT.exec(text) ?? [];
+  // Date.parse would carry 30 February over into March.
+  const isRealDay =
+    Number(day) <= 28 || new Date(date).getUTCDate() === Number(day);
+  return isRealDay ? Date.parse(`${date}T${time}${hours}:${minutes}`) : NaN;
+}
+
+const instant = v.pipe(
+  v.string(NOT_A_TIME),
+  v.transform(toInstant),
+  v.number(NOT_A_TIME),
 );
 
-const length = z
-  .int('should be a whole number')
-  .check(z.nonnegative('should not be negative'));
+const NOT_WHOLE = 'should be a whole number';
+const length = v.pipe(
+  v.number(NOT_WHOLE),
+  v.safeInteger(NOT_WHOLE),
+  v.minValue(0, 'should not be negative'),
+);
 
-const orNull = <Value>(schema: z.ZodMiniType<Value>) =>
-  z._default(z.nullable(schema), null);
+const orNull = <Value>(schema: Schema<Value>) => v.nullish(schema, null);
 
 const flag = (whenAbsent: boolean) =>
-  z.pipe(
-    z.nullish(z.boolean('should be on or off')),
-    z.transform((value) => value ?? whenAbsent),
-  );
+  v.nullish(v.boolean('should be on or off'), whenAbsent);
 
 const oneOf = <const Names extends readonly string[]>(names: Names) =>
-  z.enum(names, "isn't one that the app knows");
+  v.picklist(names, "isn't one that the app knows");
 
 const userText = (check: (typed: string) => TextCheck, message: string) =>
-  z.pipe(
-    z
-      .pipe(z.string(message), z.transform(check))
-      .check(z.refine(({ isValid }) => isValid, message)),
-    z.transform(({ text }: TextCheck) => text),
+  v.pipe(
+    v.string(message),
+    v.transform(check),
+    v.check(({ isValid }) => isValid, message),
+    v.transform(({ text }) => text),
   );
 
 /** Notification ids belong to the device that made them. */
-const dropped = z.pipe(
-  z.optional(z.unknown()),
-  z.transform(() => null),
+const dropped = v.pipe(
+  v.optional(v.unknown(), null),
+  v.transform(() => null),
 );
 
-const listOf = <Shape extends z.core.$ZodLooseShape>(shape: Shape) =>
-  z.array(z.object(shape, "isn't readable"), 'should be a list');
+const listOf = <Shape extends v.ObjectEntries>(shape: Shape) =>
+  v.array(v.object(shape, UNREADABLE), 'should be a list');
 
 export const listSchemas: {
-  [Name in RecordList]: z.ZodMiniType<Records[Name]>;
+  [Name in RecordList]: Schema<Records[Name]>;
 } = {
   tasks: listOf({
     id,
@@ -86,7 +92,7 @@ export const listSchemas: {
     dueAt: orNull(instant),
     dueNotificationId: dropped,
     accumulatedMs: length,
-    notedAtMs: z._default(length, 0),
+    notedAtMs: v.nullish(length, 0),
     letGoAt: orNull(instant),
     source: oneOf(TASK_SOURCES),
     note: orNull(
@@ -119,25 +125,26 @@ export const listSchemas: {
   }),
 };
 
-const anyList = z.array(z.unknown(), 'are missing');
+const anyList = v.custom<unknown[]>(Array.isArray, 'are missing');
+const { returnDelaySec } = DEFAULT_SETTINGS;
 
-export const outlineSchema = z.object({
-  tasks: anyList,
-  sessions: anyList,
-  switches: anyList,
-  settings: z.object(
-    {
-      returnRemindersOn: flag(DEFAULT_SETTINGS.returnRemindersOn),
-      returnDelaySec: z._default(
-        z.literal(
-          DEFAULT_SETTINGS.returnDelaySec,
-          `should be ${DEFAULT_SETTINGS.returnDelaySec}`,
+export const outlineSchema = v.object(
+  {
+    tasks: anyList,
+    sessions: anyList,
+    switches: anyList,
+    settings: v.object(
+      {
+        returnRemindersOn: flag(DEFAULT_SETTINGS.returnRemindersOn),
+        returnDelaySec: v.nullish(
+          v.literal(returnDelaySec, `should be ${returnDelaySec}`),
+          returnDelaySec,
         ),
-        DEFAULT_SETTINGS.returnDelaySec,
-      ),
-      dueRemindersOn: flag(DEFAULT_SETTINGS.dueRemindersOn),
-      liveActivityOn: flag(DEFAULT_SETTINGS.liveActivityOn),
-    },
-    "isn't readable",
-  ),
-});
+        dueRemindersOn: flag(DEFAULT_SETTINGS.dueRemindersOn),
+        liveActivityOn: flag(DEFAULT_SETTINGS.liveActivityOn),
+      },
+      UNREADABLE,
+    ),
+  },
+  'are missing',
+);

@@ -28,7 +28,8 @@ export function describePlace([
   index,
   field,
 ]: PropertyKey[]): string {
-  if (list === 'settings') return 'one of its settings';
+  if (list === 'settings')
+    return index ? 'one of its settings' : 'its settings';
   if (typeof index !== 'number') return `its ${FIELDS[list]}`;
   const record = `${RECORDS[list]} ${index + 1}`;
   if (!field) return record;

@@ -81,18 +81,22 @@ function timeWithin(
   );
 }
 
+/** Turns within a minute of one another are merged, since no chart could draw them. */
 function runningTotal(spans: Span[], now: Instant): ChartPoint[] {
-  const [from, to] = periodBounds('today', now);
-  const turns = spans.flatMap(({ startedAt, endedAt }) => [
-    startedAt,
-    endedAt ?? now,
-  ]);
-  const instants = new Set(
-    [from, now, ...turns].map((at) => Math.min(Math.max(at, from), to)),
-  );
-  return [...instants]
-    .sort((a, b) => a - b)
-    .map((at) => ({ at, ms: timeWithin(spans, from, at, now) }));
+  const from = dayStart(now);
+  const points = [{ at: from, ms: 0 }];
+  let ms = 0;
+  function mark(at: Instant): void {
+    if (at - (points.at(-2)?.at ?? -Infinity) < MINUTE) points.pop();
+    points.push({ at, ms });
+  }
+  for (const span of spans) {
+    mark(Math.max(span.startedAt, from));
+    ms += timeWithin([span], from, now, now);
+    mark(Math.min(span.endedAt ?? now, now));
+  }
+  mark(now);
+  return points;
 }
 
 function dailyTotals(spans: Span[], now: Instant): ChartPoint[] {
@@ -102,7 +106,7 @@ function dailyTotals(spans: Span[], now: Instant): ChartPoint[] {
   });
 }
 
-/** `spans` are the sessions that end after `chartStart`, and the open one. */
+/** `spans` are the sessions that end after `chartStart`, in order, and then the open one. */
 export function summarise(
   period: Period,
   counts: Counts,

@@ -24,6 +24,8 @@ interface Props {
   /** A row of chips each. */
   choices: EndChoice[][];
   onChoose(at: Instant | undefined): void;
+  /** Enter, in the picker. */
+  onSubmit(): void;
 }
 
 /** One end of a session. Pressing the chosen chip again puts it back. */
@@ -33,6 +35,7 @@ export function EndChooser({
   chosen,
   choices,
   onChoose,
+  onSubmit,
 }: Props): ReactNode {
   const now = useMinute();
   const [isPicking, setPicking] = useState(false);
@@ -57,6 +60,7 @@ export function EndChooser({
           label={`${name} at`}
           value={at ?? now}
           onPick={onChoose}
+          onSubmit={onSubmit}
           onClose={() => setPicking(false)}
         />
       )}

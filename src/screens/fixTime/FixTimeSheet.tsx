@@ -36,6 +36,8 @@ function FixTimeForm({
     if (await fixSession(session.id, fix)) close();
   }
 
+  const saveEnds = () => isChanged && isPossible && save(ends);
+
   return (
     <Sheet
       name="Fix the time"
@@ -58,7 +60,7 @@ function FixTimeForm({
             kind="primary"
             size="medium"
             disabled={!isChanged || !isPossible}
-            onPress={() => save(ends)}
+            onPress={saveEnds}
           />
         </>
       }
@@ -72,6 +74,7 @@ function FixTimeForm({
         chosen={ends.startedAt}
         choices={startChoices(session)}
         onChoose={(startedAt) => setEnds({ ...ends, startedAt })}
+        onSubmit={saveEnds}
       />
       <EndChooser
         name="Stopped"
@@ -79,6 +82,7 @@ function FixTimeForm({
         chosen={ends.endedAt}
         choices={stopChoices(session, openedAt)}
         onChoose={(endedAt) => setEnds({ ...ends, endedAt })}
+        onSubmit={saveEnds}
       />
       <Button
         label="Remove this time"

@@ -70,6 +70,7 @@ export function RemindSheet({
             label={DUE_PICKER_LABEL}
             value={picked}
             onPick={setPicked}
+            onSubmit={() => choose({ at: picked })}
             onClose={() => {}}
           />
           <Button

@@ -11,6 +11,7 @@ import { AXIS_TEXT_SIZE, font } from '../../theme/typography';
 import { Card } from '../../ui/Card';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { useTextScale } from '../../ui/useTextScale';
+import { useIsCramped } from '../../ui/windowSize';
 
 const GRID_STEPS = 3;
 const ROUND_MINUTES = [
@@ -30,6 +31,7 @@ interface Props {
   /** The chart in words. */
   description: string;
   points: ChartPoint[];
+  /** With little room, only every other one is labelled. */
   ticks: { share: number; label: string }[];
   children(plot: Plot): ReactNode;
 }
@@ -49,6 +51,9 @@ export function ChartFrame({
     fontFamily: font.regular,
     fill: color.textSecondary,
   };
+
+  const isCramped = useIsCramped();
+  const labelled = ticks.filter((_, index) => !isCramped || index % 2 === 0);
 
   const neededStep =
     Math.max(...points.map(({ ms }) => ms)) / MINUTE / GRID_STEPS;
@@ -99,7 +104,7 @@ export function ChartFrame({
                 </Fragment>
               );
             })}
-            {ticks.map(({ share, label }) => (
+            {labelled.map(({ share, label }) => (
               <SvgText
                 {...axisText}
                 key={share}

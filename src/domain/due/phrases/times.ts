@@ -58,7 +58,8 @@ export function readTimes(
   const isMorning =
     !EVENING_TASK.test(title) &&
     (isEarlyTask || isSoon || (am > 6 && morning < afternoon));
-  if (!isMorning && am < NIGHT_ENDS) return next(pm);
+  const likely = next(isMorning ? am : pm);
+  if (likely.length > 1 || (!isMorning && am < NIGHT_ENDS)) return likely;
   const both = isMorning ? [morning, afternoon] : [afternoon, morning];
   return both.filter(Number.isFinite);
 }
