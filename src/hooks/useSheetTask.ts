@@ -8,6 +8,5 @@ export function useSheetTask(
   find: (workspace: Workspace) => Task | null | undefined,
 ): [task: Task | null, close: () => void] {
   const task = useStoreState(({ workspace }) => find(workspace) ?? null);
-  const isReady = useStoreState(({ phase }) => phase.name === 'ready');
-  return [task, useCloseSheet(isReady && !task)];
+  return [task, useCloseSheet(!task)];
 }

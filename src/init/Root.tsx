@@ -26,7 +26,7 @@ export function Root({ runtime }: { runtime: Runtime }): ReactNode {
         <SafeAreaProvider>
           <StatusBar style="light" />
           <ErrorBoundary log={services.log}>
-            {phase.name === 'opening' || phase.name === 'ready' ? (
+            {phase.name === 'previewing' || phase.name === 'ready' ? (
               <RootNavigator />
             ) : (
               <UnavailableScreen phase={phase} />

@@ -121,15 +121,9 @@ export function startRuntime(services: Services): Runtime {
     expireToasts(store),
     services.reminders.onAnswer(incoming.answerReminder),
     services.onLink(incoming.openLink),
-    store.subscribe(({ phase, workspace }) => {
-      clock.alignTicks(timerOrigin(workspace) ?? 0);
-      const hadCurrentTask = workspace.current !== null;
-      if (
-        phase.name === 'ready' &&
-        hadCurrentTask !== drafts.getState().hadCurrentTask
-      )
-        drafts.setState({ hadCurrentTask });
-    }),
+    store.subscribe(({ workspace }) =>
+      clock.alignTicks(timerOrigin(workspace) ?? 0),
+    ),
   ];
 
   return {

@@ -7,17 +7,17 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { useRuntime } from '../hooks/useRuntime';
+import { FixTimeSheet } from '../screens/fixTime/FixTimeSheet';
+import { RemindSheet } from '../screens/remind/RemindSheet';
+import { SwitchSheet } from '../screens/switch/SwitchSheet';
+import { TaskEditSheet } from '../screens/taskEdit/TaskEditSheet';
+import { TaskTimeSheet } from '../screens/taskTime/TaskTimeSheet';
 import { color } from '../theme/color';
 import { motion } from '../theme/metrics';
-import { deferredScreen } from './deferredScreen';
 import { linking, type RootRoutes } from './routes';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
-
-const SHEETS = (
-  ['Switch', 'TaskEdit', 'Remind', 'FixTime', 'TaskTime'] as const
-).map((name) => ({ name, component: deferredScreen(`${name}Sheet`) }));
 
 const THEME = {
   ...DarkTheme,
@@ -65,9 +65,11 @@ export function RootNavigator(): ReactNode {
             animationDuration: motion.exitMs,
           }}
         >
-          {SHEETS.map(({ name, component }) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
+          <Stack.Screen name="FixTime" getComponent={() => FixTimeSheet} />
+          <Stack.Screen name="Remind" getComponent={() => RemindSheet} />
+          <Stack.Screen name="Switch" getComponent={() => SwitchSheet} />
+          <Stack.Screen name="TaskEdit" getComponent={() => TaskEditSheet} />
+          <Stack.Screen name="TaskTime" getComponent={() => TaskTimeSheet} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

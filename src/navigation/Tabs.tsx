@@ -3,19 +3,18 @@ import { useNavigationState } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+import { warmUpReader } from '../components/due/useDueDraft';
 import { ErrorBoundary } from '../components/ErrorBoundary';
-import { Screen } from '../components/Screen';
-import { useRuntime, useStoreState } from '../hooks/useRuntime';
+import { useRuntime } from '../hooks/useRuntime';
+import { BacklogScreen } from '../screens/backlog/BacklogScreen';
 import { FocusScreen } from '../screens/focus/FocusScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { StatsScreen } from '../screens/stats/StatsScreen';
 import { useIsWide } from '../ui/windowSize';
-import { deferredScreen, loadDeferred } from './deferredScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
-const Backlog = deferredScreen('BacklogScreen', <Screen name="Backlog" />);
-const Stats = deferredScreen('StatsScreen', <Screen name="Stats" />);
-const Settings = deferredScreen('SettingsScreen', <Screen name="Settings" />);
 
 /** Only the tab on show is mounted. The others draw nothing, and come back fresh. */
 function WhileShown({
@@ -35,20 +34,10 @@ function WhileShown({
 export function Tabs(): ReactNode {
   const isWide = useIsWide();
 
-  const { log } = useRuntime().services;
-  const isReady = useStoreState(({ phase }) => phase.name === 'ready');
-
-  // Once the data has been painted, and before anyone can have pressed Switch.
+  // After the first paint, and before anyone can have typed a time.
   useEffect(() => {
-    if (!isReady) return;
-    const frame = requestAnimationFrame(() =>
-      loadDeferred().then(
-        ({ warmUpReader }) => warmUpReader(),
-        log.caught('loading screens'),
-      ),
-    );
-    return () => cancelAnimationFrame(frame);
-  }, [isReady, log]);
+    requestAnimationFrame(() => setTimeout(() => warmUpReader()));
+  }, []);
 
   return (
     <Tab.Navigator
@@ -63,10 +52,10 @@ export function Tabs(): ReactNode {
         <WhileShown name={route.name}>{children}</WhileShown>
       )}
     >
-      <Tab.Screen name="Focus" component={FocusScreen} />
-      <Tab.Screen name="Backlog" component={Backlog} />
-      <Tab.Screen name="Stats" component={Stats} />
-      <Tab.Screen name="Settings" component={Settings} />
+      <Tab.Screen name="Focus" getComponent={() => FocusScreen} />
+      <Tab.Screen name="Backlog" getComponent={() => BacklogScreen} />
+      <Tab.Screen name="Stats" getComponent={() => StatsScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }

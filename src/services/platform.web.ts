@@ -1,6 +1,7 @@
 import { browserHabits } from './clock/pageHabits';
 import { createBrowserDatabaseFiles } from './database/browser';
 import { mendLabel } from './database/pool';
+import { createPreviewFile } from './database/previewFile';
 import { becomeTheOnlyTab } from './database/tabs';
 import { UnusableError } from './database/unusable';
 import { browserFiles } from './files/browser';
@@ -32,6 +33,7 @@ export function createServices(): Services {
     ...basics,
     claimDatabase: (handover) => claimDatabase(handover, basics.log),
     databaseFiles: createBrowserDatabaseFiles(basics.log),
+    preview: createPreviewFile(basics.log),
     eviction: {
       isGuarded: () => navigator.storage.persisted(),
       askToGuard: () => navigator.storage.persist(),

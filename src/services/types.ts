@@ -1,6 +1,7 @@
 import type { StateStorage } from 'zustand/middleware';
 
 import type { DatabaseFiles } from '../db/files';
+import type { Workspace } from '../domain/model/workspace';
 import type { LiveActivityState } from '../domain/timer/liveActivity';
 import type { Clock } from './clock/clock';
 import type { Log } from './log';
@@ -14,6 +15,16 @@ export interface Handover {
   onMended(): void;
   /** Settles when everything queued has been written. */
   finishWrites(): Promise<unknown>;
+}
+
+/**
+ * The workspace as last committed, for a launch to show while the database
+ * opens. It is dropped before each commit, so it is true or absent. No call rejects.
+ */
+export interface Preview {
+  read(): Promise<Workspace | undefined>;
+  keep(workspace: Workspace): void;
+  drop(): Promise<void>;
 }
 
 export interface LiveActivity {
@@ -50,6 +61,8 @@ export interface Services {
   /** Resolves once this run, and no other, may open the files. */
   claimDatabase(handover: Handover): Promise<void>;
   databaseFiles: DatabaseFiles;
+  /** Where the database is slow to open. */
+  preview?: Preview;
   /** Where the system may clear the data unless it is asked not to. */
   eviction?: { isGuarded(): Promise<boolean>; askToGuard(): Promise<boolean> };
   /** Where opening can be tried again only from the start. */

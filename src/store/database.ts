@@ -22,6 +22,8 @@ import {
 } from './state';
 
 const HAD_DATA_KEY = 'had-data';
+const MENDED =
+  'Your data’s file was damaged, and has been mended. Nothing is lost.';
 
 export interface Database {
   queue: Queue;
@@ -47,7 +49,7 @@ export function createDatabase({
   onLoading,
   onReady,
 }: Dependencies): Database {
-  const { databaseFiles: files, draftStorage, log } = services;
+  const { databaseFiles: files, draftStorage, log, preview } = services;
   let connection: Connection | undefined;
   let claimed: Promise<void> | undefined;
 
@@ -85,6 +87,20 @@ export function createDatabase({
     ]);
   }
 
+  async function claim(): Promise<void> {
+    const [workspace] = await Promise.all([
+      preview?.read(),
+      services.claimDatabase({
+        onElsewhere: (moveHere) =>
+          store.setState({ phase: { name: 'elsewhere', moveHere } }),
+        onMended: () => store.setState(confirmation(MENDED)),
+        finishWrites: queue.idle,
+      }),
+    ]);
+    if (workspace && store.getState().phase.name === 'opening')
+      store.setState({ workspace, phase: { name: 'previewing' } });
+  }
+
   async function load(isChosen: boolean): Promise<Sql> {
     const sql = await connect();
     const version = await readVersion(sql);
@@ -113,6 +129,7 @@ export function createDatabase({
       workspace,
       phase: { name: 'ready' },
     });
+    preview?.keep(workspace);
     return sql;
   }
 
@@ -129,24 +146,16 @@ export function createDatabase({
     async open(prepare) {
       try {
         await queue.connect(async () => {
-          await (claimed ??= services.claimDatabase({
-            onElsewhere: (moveHere) =>
-              store.setState({ phase: { name: 'elsewhere', moveHere } }),
-            onMended: () =>
-              store.setState(
-                confirmation(
-                  'Your data’s file was damaged, and has been mended. Nothing is lost.',
-                ),
-              ),
-            finishWrites: queue.idle,
-          }));
+          await (claimed ??= claim());
           await close();
+          if (prepare) await preview?.drop();
           await prepare?.();
           return load(prepare !== undefined);
         });
       } catch (error) {
         log.error('opening the database', error);
         store.setState({ phase: phaseFor(error) });
+        await preview?.drop();
         return false;
       }
       onReady();

@@ -22,8 +22,6 @@ export interface Drafts {
   pasted: DueDraft[];
   /** Thoughts that have left the field, and are not yet known to be stored. */
   unconfirmed: { id: string; draft: DueDraft }[];
-  /** Spares a user with a running task a flash of the empty field while the database opens. */
-  hadCurrentTask: boolean;
 }
 
 export type DraftStore = Mutate<
@@ -38,7 +36,6 @@ export const NO_DRAFTS: Drafts = {
   unconfirmed: [],
   task: '',
   note: null,
-  hadCurrentTask: false,
 };
 
 /** A thought that was not stored goes back to the field, or beside it if that is in use. */
@@ -55,7 +52,7 @@ export function settleUnconfirmed(
   };
 }
 
-type FirstDrafts = Pick<Drafts, 'task' | 'hadCurrentTask'> & {
+type FirstDrafts = Pick<Drafts, 'task'> & {
   backlog: string;
   backlogDue: DueChoice | null;
   declinedPhrase: string | null;
@@ -63,7 +60,6 @@ type FirstDrafts = Pick<Drafts, 'task' | 'hadCurrentTask'> & {
 
 function upgradeDrafts({
   task,
-  hadCurrentTask,
   backlog,
   backlogDue,
   declinedPhrase,
@@ -73,7 +69,7 @@ function upgradeDrafts({
     readAt: Date.now(),
     chosen: { due: backlogDue, phrase: declinedPhrase },
   };
-  return { ...NO_DRAFTS, task, hadCurrentTask, thought };
+  return { ...NO_DRAFTS, task, thought };
 }
 
 /** More than every field can hold. Drawing such a draft would freeze each launch. */

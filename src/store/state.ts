@@ -11,6 +11,8 @@ export type Phase =
   | {
       name:
         | 'opening'
+        // The screens show the preview, and actions wait their turn.
+        | 'previewing'
         | 'ready'
         | 'damaged'
         | 'newer'

@@ -54,7 +54,7 @@ interface Dependencies {
 export function createWriter({
   store,
   queue,
-  services: { newId, clock, log },
+  services: { newId, clock, log, preview },
   onCommitted,
 }: Dependencies): Writer {
   const { jumps } = clock;
@@ -77,15 +77,20 @@ export function createWriter({
         newId,
         past: readPast(transaction),
       });
-      return (
-        change && {
-          change,
-          workspace: await saveChange(transaction, before, change, now, report),
-        }
+      if (!change) return null;
+      const workspace = await saveChange(
+        transaction,
+        before,
+        change,
+        now,
+        report,
       );
+      if (workspace !== before) await preview?.drop();
+      return { change, workspace };
     });
     if (!saved) return false;
     const { change, workspace } = saved;
+    if (workspace !== before) preview?.keep(workspace);
     if (workspace !== before || alongside)
       store.setState({ workspace, ...alongside?.(change, before) });
     return workspace !== before;

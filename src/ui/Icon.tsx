@@ -6,7 +6,7 @@ import { color, type Tone } from '../theme/color';
 import { size as sizes } from '../theme/metrics';
 import { ICON_PATHS, type IconName } from './iconPaths';
 
-interface Props {
+export interface IconProps {
   name: IconName;
   tone?: Tone;
   size?: number;
@@ -16,7 +16,7 @@ export const Icon = memo(function Icon({
   name,
   tone = 'textSecondary',
   size = sizes.icon,
-}: Props) {
+}: IconProps) {
   return (
     <Svg
       width={size}

@@ -20,7 +20,6 @@ import { BacklogRow } from './BacklogRow';
 const isDated = (task?: Task) => task && task.dueAt !== null;
 
 export function BacklogList(): ReactNode {
-  const isReady = useStoreState(({ phase }) => phase.name === 'ready');
   const backlog = useStoreState(({ workspace }) => workspace.backlog);
   const highlighted = useStoreState((state) => state.highlighted);
   const litIndex = backlog.findIndex(({ id }) => id === highlighted?.taskId);
@@ -48,7 +47,7 @@ export function BacklogList(): ReactNode {
       <Text aria-live="polite" style={layout.spokenOnly}>
         {litIndex >= 0 && `${backlog.length} in your backlog`}
       </Text>
-      {isReady && backlog.length === 0 ? (
+      {backlog.length === 0 ? (
         <Text
           tone="textSecondary"
           testID="empty-backlog"

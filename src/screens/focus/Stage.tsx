@@ -4,16 +4,14 @@ import { useWindowDimensions, View } from 'react-native';
 import type { Task } from '../../domain/model/records';
 import { useStoreState } from '../../hooks/useRuntime';
 import { layout } from '../../theme/layout';
-import { size, space } from '../../theme/metrics';
+import { space } from '../../theme/metrics';
+import { stageHeight } from '../../theme/stage';
 import { useTextScale } from '../../ui/useTextScale';
 import { CurrentTask } from './CurrentTask';
 import { RemindersBanner } from './RemindersBanner';
 import { ResumeOffer } from './ResumeOffer';
 import { StartForm } from './StartForm';
 import { useHasColumns } from './useHasColumns';
-
-/** Of the window's height, so that the latest parked task shows below. */
-const SHARE_ABOVE_TRAY = 0.56;
 
 interface Props {
   offered?: Task;
@@ -26,9 +24,7 @@ export function Stage({ offered, viewHeight }: Props): ReactNode {
   const current = useStoreState(({ workspace }) => workspace.current);
   const { height } = useWindowDimensions();
   const textScale = useTextScale();
-  const wanted = useHasColumns()
-    ? size.stageWide
-    : Math.min(size.stage, height * SHARE_ABOVE_TRAY);
+  const wanted = stageHeight(height, useHasColumns());
   const minHeight = Math.min(wanted * textScale, viewHeight - space.sm);
 
   return (

@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ENTRY_WORDS } from '../../components/entry/entryWords';
 import { SuggestionList } from '../../components/entry/SuggestionList';
@@ -14,7 +14,7 @@ import {
   useStoreState,
 } from '../../hooks/useRuntime';
 import { layout } from '../../theme/layout';
-import { size, space } from '../../theme/metrics';
+import { fieldRoom } from '../../theme/stage';
 import { Button } from '../../ui/Button';
 import { useIsCramped } from '../../ui/windowSize';
 import { NextReminder } from './NextReminder';
@@ -25,10 +25,6 @@ export function StartForm({
 }: {
   isSecondary: boolean;
 }): ReactNode {
-  const isReady = useStoreState(({ phase }) => phase.name === 'ready');
-  const [hadCurrentTask] = useDraft('hadCurrentTask');
-  // It takes typing while the database opens, but shows over a running task only once there is some.
-  const isUnseen = !isReady && hadCurrentTask;
   const workspace = useStoreState((state) => state.workspace);
   const history = useStoreState((state) => state.history);
   const { dropOffer } = useActions();
@@ -54,18 +50,10 @@ export function StartForm({
   }
 
   const isCramped = useIsCramped();
-  // Only a window taller than a small phone's spends height on calm.
-  const spare = Math.max(0, useWindowDimensions().height - size.smallPhone);
-  const room = { marginTop: space.sm + spare * 0.4, minHeight: spare };
+  const room = fieldRoom(useWindowDimensions().height);
 
   return (
-    <View
-      style={[
-        layout.stack,
-        !isSecondary && room,
-        isUnseen && !field.value && styles.unseen,
-      ]}
-    >
+    <View style={[layout.stack, !isSecondary && room]}>
       <TitleField
         {...field}
         onChange={onChange}
@@ -86,5 +74,3 @@ export function StartForm({
     </View>
   );
 }
-
-const styles = StyleSheet.create({ unseen: { opacity: 0 } });

@@ -10,6 +10,7 @@ import { useStoreState } from '../../hooks/useRuntime';
 import { formatShortDate, formatTime } from '../../services/clock/dateWords';
 import { layout } from '../../theme/layout';
 import { radius, size, space } from '../../theme/metrics';
+import { DIGITS_FIT } from '../../theme/stage';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
@@ -17,8 +18,7 @@ import { useBox } from '../../ui/useBox';
 import { webOnly } from '../../ui/webOnly';
 import { Arc } from './Arc';
 
-/** Font size times characters, as a share of the digits' box: within a ring, and beside one. */
-const FIT_WITHIN = 1.4;
+/** Beside a ring, the digits have their box to themselves. */
 const FIT_BESIDE = 1.68;
 const DIGITS_LEADING = 1.25;
 
@@ -107,7 +107,7 @@ export function Timer({ isPaused, layoutKey }: Props): ReactNode {
         <View style={[styles.centred, isAround && styles.within]}>
           <Digits
             width={width}
-            fit={isAround ? FIT_WITHIN : FIT_BESIDE}
+            fit={isAround ? DIGITS_FIT : FIT_BESIDE}
             isPaused={isPaused}
           />
           <SinceLine />

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, TextInput } from 'react-native';
 
 import { RevealEnd } from '../../components/copies/Confirm';
 import { Screen } from '../../components/Screen';
-import { useRuntime, useStoreState } from '../../hooks/useRuntime';
+import { useRuntime } from '../../hooks/useRuntime';
 import { layout } from '../../theme/layout';
 import { space } from '../../theme/metrics';
 import { Card } from '../../ui/Card';
@@ -16,55 +16,48 @@ import { YourData } from './YourData';
 export function SettingsScreen(): ReactNode {
   const { liveActivity, openAtLogin } = useRuntime().services;
   const scroll = useRef<ScrollView>(null);
-  const isReady = useStoreState(({ phase }) => phase.name === 'ready');
   return (
     <Screen name="Settings">
-      {isReady && (
-        <ScrollView
-          ref={scroll}
-          // The only field is at the end, and the keyboard has just taken its room.
-          onLayout={() =>
-            TextInput.State.currentlyFocusedInput?.() &&
-            scroll.current?.scrollToEnd()
-          }
-          contentContainerStyle={[
-            layout.column,
-            layout.stack,
-            layout.scrollEnd,
-          ]}
-          keyboardShouldPersistTaps="handled"
-        >
-          <SectionLabel style={styles.section}>Reminders</SectionLabel>
-          <PermissionCard />
-          <Card>
+      <ScrollView
+        ref={scroll}
+        // The only field is at the end, and the keyboard has just taken its room.
+        onLayout={() =>
+          TextInput.State.currentlyFocusedInput?.() &&
+          scroll.current?.scrollToEnd()
+        }
+        contentContainerStyle={[layout.column, layout.stack, layout.scrollEnd]}
+        keyboardShouldPersistTaps="handled"
+      >
+        <SectionLabel style={styles.section}>Reminders</SectionLabel>
+        <PermissionCard />
+        <Card>
+          <ToggleRow
+            toggle="returnRemindersOn"
+            label="Return reminders"
+            detail="One nudge, a minute after a switch"
+          />
+          <ToggleRow
+            toggle="dueRemindersOn"
+            label="Due reminders"
+            detail="At the time you set"
+          />
+          {liveActivity && (
             <ToggleRow
-              toggle="returnRemindersOn"
-              label="Return reminders"
-              detail="One nudge, a minute after a switch"
+              toggle="liveActivityOn"
+              label="Live activity"
+              detail="The timer, outside the app"
             />
-            <ToggleRow
-              toggle="dueRemindersOn"
-              label="Due reminders"
-              detail="At the time you set"
-            />
-            {liveActivity && (
-              <ToggleRow
-                toggle="liveActivityOn"
-                label="Live activity"
-                detail="The timer, outside the app"
-              />
-            )}
-            {openAtLogin && <OpenAtLogin setting={openAtLogin} />}
-          </Card>
-          <SectionLabel style={styles.section}>Your data</SectionLabel>
+          )}
+          {openAtLogin && <OpenAtLogin setting={openAtLogin} />}
+        </Card>
+        <SectionLabel style={styles.section}>Your data</SectionLabel>
 
-          <RevealEnd
-            value={() => scroll.current?.scrollToEnd({ animated: false })}
-          >
-            <YourData />
-          </RevealEnd>
-        </ScrollView>
-      )}
+        <RevealEnd
+          value={() => scroll.current?.scrollToEnd({ animated: false })}
+        >
+          <YourData />
+        </RevealEnd>
+      </ScrollView>
     </Screen>
   );
 }

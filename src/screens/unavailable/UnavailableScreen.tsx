@@ -40,8 +40,7 @@ export function UnavailableScreen({ phase }: { phase: Phase }): ReactNode {
   const { actions, services } = useRuntime();
   const message = useStoreState((state) => state.message);
   const [showsWaysOut, setShowsWaysOut] = useState(false);
-  if (phase.name === 'opening' || phase.name === 'ready') return null;
-  const [title, explanation] = WORDS[phase.name];
+  const [title, explanation] = WORDS[phase.name as keyof typeof WORDS];
 
   function wayOn(): ReactNode {
     if (phase.name === 'elsewhere')

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { registerRootComponent } from 'expo';
 
 import { Root } from './src/init/Root';
 import { startRuntime } from './src/init/runtime';
@@ -7,6 +7,4 @@ import { createServices } from './src/services/platform';
 // Outside React, so that it also runs when a notification wakes the app with no screen.
 const runtime = startRuntime(createServices());
 
-export default function App(): ReactNode {
-  return <Root runtime={runtime} />;
-}
+registerRootComponent(() => <Root runtime={runtime} />);
