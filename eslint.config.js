@@ -38,7 +38,16 @@ const zones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'ios', 'android', '.expo', 'desktop/{dist,target,gen}'] },
+  {
+    ignores: [
+      'dist',
+      'ios',
+      'android',
+      '.expo',
+      'test-results',
+      'desktop/{dist,target,gen}',
+    ],
+  },
   expo,
   { rules: { 'no-console': 'error' } },
   {

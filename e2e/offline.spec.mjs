@@ -1,4 +1,10 @@
-import { appendFileSync, cpSync, readFileSync } from 'node:fs';
+import {
+  cpSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  writeFileSync,
+} from 'node:fs';
 import { test as base, expect } from '@playwright/test';
 
 import { writeServiceWorker } from '../scripts/lib/offline.mjs';
@@ -56,32 +62,38 @@ test('a new build leaves an open tab alone, then takes over whole at a launch', 
   page,
 }) => {
   const app = drive(page);
-  const isNew = () => page.locator('#second-build').count();
+  const isNew = () => page.locator('script[src*=second]').count();
   const cached = () =>
-    page.evaluate(
-      async () =>
-        (await (await caches.open((await caches.keys())[0])).keys()).length,
-    );
-  const before = await cached();
-  appendFileSync(`${site.folder}/index.html`, '<i id="second-build"></i>');
+    page.evaluate(async () => {
+      // Under test, the old worker goes idle and gives way only after a request.
+      await fetch('/manifest.webmanifest');
+      const cache = await caches.open((await caches.keys())[0]);
+      return (await cache.keys()).map(({ url }) => url).join();
+    });
+  // A second build: each script that the page names has a new address.
+  const scripts = `${site.folder}/_expo/static/js/web`;
+  const old = readdirSync(scripts).filter((name) => !name.startsWith('worker'));
+  for (const name of old)
+    renameSync(`${scripts}/${name}`, `${scripts}/second-${name}`);
+  const html = readFileSync(`${site.folder}/index.html`, 'utf8');
+  writeFileSync(
+    `${site.folder}/index.html`,
+    html.replaceAll('/js/web/', '/js/web/second-'),
+  );
   await writeServiceWorker(site.folder);
   await page.evaluate(async () =>
     (await navigator.serviceWorker.ready).update(),
   );
-  await expect
-    .poll(() =>
-      page.evaluate(
-        async () => (await navigator.serviceWorker.ready).waiting?.state,
-      ),
-    )
-    .toBe('installed');
+  await expect.poll(cached, { timeout: 40_000 }).not.toContain(`/${old[0]}`);
 
+  site.stop();
   await app.switchTo('Call');
+  await app.chooseCopy({ tasks: [] });
+  await expect(app.button('Replace')).toBeVisible();
   expect(await isNew()).toBe(0);
-  await page.reload();
-  await expect.poll(() => isNew().catch(() => 0)).toBe(1);
+  await page.goto(site.url);
   await expect(app.button('Resume Draft report')).toBeVisible();
-  await expect.poll(cached).toBe(before);
+  expect(await isNew()).toBe(old.length);
 });
 
 test('a real notification has buttons, outlives the page, and acts once', async ({

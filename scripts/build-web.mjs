@@ -5,13 +5,13 @@ import { writeServiceWorker } from './lib/offline.mjs';
 
 expo(['export', '--platform', 'web', '--output-dir', 'dist']);
 
-// The screens download beside the first script, rather than after it.
+// The later scripts download beside the first. Nothing then waits for them, and no deploy can take them from an open page.
 const SCRIPTS = '/_expo/static/js/web';
-const screens = readdirSync(`dist${SCRIPTS}`).find((name) => name.startsWith('mountScreens'));
-writeFileSync(
-  'dist/index.html',
-  readFileSync('dist/index.html', 'utf8').replace('</body>', `<script src="${SCRIPTS}/${screens}" defer></script>$&`),
-);
+const tags = readdirSync(`dist${SCRIPTS}`)
+  .filter((name) => !/^(?:index|worker)-/.test(name))
+  .map((name) => `<script src="${SCRIPTS}/${name}" defer></script>`);
+const page = readFileSync('dist/index.html', 'utf8');
+writeFileSync('dist/index.html', page.replace('</body>', `${tags.join('')}$&`));
 
 // A page for each address, so that a plain static server needs no rewrite rules.
 const paths = JSON.parse(readFileSync('src/navigation/paths.json', 'utf8'));

@@ -104,6 +104,8 @@ const PHRASES = rows(`
   Plan the week tomorrow | Plan the week @ 01-07 09:00
   Cancel that unused subscription on Friday | Cancel that unused subscription @ 01-08 09:00
   Tell Sam I said hi on Friday | Tell Sam I said hi @ 01-08 09:00
+  Take 2 pills in 4 hours | Take 2 pills @ 01-06 18:00
+  Print 10 pages in 5 min | Print 10 pages @ 01-06 14:05
   Move the car in 1h30 | Move the car @ 01-06 15:30
   Buy breakfast cereal at 5 | Buy breakfast cereal @ 01-06 17:00
   Wake the baby at 3 | Wake the baby @ 01-06 15:00
@@ -200,7 +202,6 @@ test.each(
   Read John 3:16 | 01-06 15:16
   Shop for Black Friday | 01-08 09:00
   Run 5k in 30 minutes | 01-06 14:30
-  Take 2 pills in 4 hours | 01-06 18:00
 `),
 )('"%s" is offered, with its title whole', (typed, expected) => {
   expect(reading(typed)).toMatchObject({ outcome: 'offered', title: typed });

@@ -11,6 +11,8 @@ export async function writeServiceWorker(folder) {
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     navigateFallback: '/index.html',
     importScripts: ['/notification-clicks.js'],
+    // An open page already has all its code, so it runs on unchanged, and the next launch gets the new build whole.
+    skipWaiting: true,
     clientsClaim: true,
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,

@@ -1,3 +1,4 @@
+import { configureForBulk } from './pragmas';
 import { StorageError, type Sql } from './sql';
 
 /** The file cannot be trusted, and must not be written to. */
@@ -16,9 +17,10 @@ export function isDamage(error: unknown): boolean {
   );
 }
 
-/** Reads every record and index. A table at a time, so that other work can go in between. */
+/** Reads every record and index of a copy. A table at a time, so that other work can go in between. */
 export async function isSound(sql: Sql): Promise<boolean> {
   try {
+    await configureForBulk(sql);
     for (const check of [
       'quick_check(1)',
       ...TABLES.map((table) => `integrity_check(${table})`),

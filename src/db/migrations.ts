@@ -101,13 +101,6 @@ export async function readVersion(sql: Sql): Promise<number> {
   return version;
 }
 
-/** secure_delete zeroes what is removed, so "Delete all data" leaves no title in the file. */
-export function configure(sql: Sql): Promise<void> {
-  return sql.exec(
-    'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY; PRAGMA journal_mode = TRUNCATE',
-  );
-}
-
 export async function migrate(sql: Sql, version: number): Promise<void> {
   if (version === DATABASE_VERSION) return;
   await inTransaction(sql, (transaction) =>

@@ -12,6 +12,8 @@ export interface Table<Row> {
   select(sql: Sql, where?: string, params?: SqlValue[]): Promise<Row[]>;
   /** Inserts or updates by id, in order. */
   save(sql: Sql, rows?: Row[]): Promise<void>;
+  /** Quicker, for rows known to be new. */
+  add(sql: Sql, rows: Row[]): Promise<void>;
 }
 
 const AS_JSON = {
@@ -32,9 +34,17 @@ function table<Row>(
   const updates = columns
     .filter((column) => column !== 'id')
     .map((column) => `${column} = excluded.${column}`);
-  const upsert = `INSERT INTO ${name} (${columns})
-    SELECT ${columns.map((_, index) => `value ->> ${index}`)} FROM json_each(?) WHERE true
-    ON CONFLICT (id) DO UPDATE SET ${updates}`;
+  // Each row is parsed once, not once a column. OR FAIL spares a journal for the statement, since any error rolls back the whole transaction.
+  const insert = `INSERT OR FAIL INTO ${name} (${columns})
+    WITH sent (row) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
+    SELECT ${columns.map((_, index) => `row ->> '$[${index}]'`)} FROM sent`;
+  const upsert = `${insert} WHERE true ON CONFLICT (id) DO UPDATE SET ${updates}`;
+  const writer =
+    (statement: string): Table<Row>['save'] =>
+    async (sql, rows = []) => {
+      const values = rows.map((row) => columns.map((column) => row[column]));
+      if (rows.length > 0) await sql.query(statement, [JSON.stringify(values)]);
+    };
 
   return {
     select: (sql, where = 'true', params = []) =>
@@ -44,14 +54,8 @@ function table<Row>(
         `(SELECT * FROM ${name} WHERE ${where} ORDER BY +rowid)`,
         params,
       ),
-    async save(sql, rows = []) {
-      if (rows.length > 0)
-        await sql.query(upsert, [
-          JSON.stringify(
-            rows.map((row) => columns.map((column) => row[column])),
-          ),
-        ]);
-    },
+    save: writer(upsert),
+    add: writer(insert),
   };
 }
 

@@ -1,11 +1,17 @@
-import { inBatches, type Progress } from '../domain/copies/progress';
-import type { Change } from '../domain/model/change';
+import {
+  inBatches,
+  type Progress,
+  type RecordList,
+} from '../domain/copies/progress';
+import { isOnlyClock, type Change } from '../domain/model/change';
 import type { Instant } from '../domain/model/records';
 import { applyChange, type Workspace } from '../domain/model/workspace';
 import { readWorkspace } from './reads';
 import type { Sql } from './sql';
 import * as tables from './tables';
 import type { Table } from './tables';
+
+const LISTS: Record<RecordList, Table<unknown>> = tables;
 
 async function write(
   sql: Sql,
@@ -18,8 +24,9 @@ async function write(
       'DELETE FROM sessions WHERE id IN (SELECT value FROM json_each(?))',
       [JSON.stringify(removedSessionIds)],
     );
+  const how = change.replacesEverything ? 'add' : 'save';
   await inBatches(change, report, (name, batch) =>
-    (tables[name] as Table<unknown>).save(sql, batch),
+    LISTS[name][how](sql, batch),
   );
   await tables.settings.save(sql, settings && [{ id: 1, ...settings }]);
   await tables.clock.save(sql, clock && [{ id: 1, ...clock }]);
@@ -39,15 +46,11 @@ async function replaceEverything(
   const indexes = await sql.query<{ name: string; sql: string }>(
     "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND sql IS NOT NULL",
   );
-  // Random ids touch pages all over the file, so for this job they are kept in memory.
-  await sql.exec(`PRAGMA cache_size = -131072;
-    ${indexes.map(({ name }) => `DROP INDEX ${name};`).join('')}
+  await sql.exec(`${indexes.map(({ name }) => `DROP INDEX ${name};`).join('')}
     DELETE FROM switches; DELETE FROM sessions; DELETE FROM tasks; DELETE FROM settings; DELETE FROM clock`);
   await write(sql, records, report);
   await report?.(1);
-  await sql.exec(
-    `${indexes.map((index) => `${index.sql};`).join('')} PRAGMA cache_size = -2000`,
-  );
+  await sql.exec(indexes.map((index) => `${index.sql};`).join(''));
 }
 
 /** Gives the workspace as it now is. It is known before the commit, so the screen and the file cannot part ways. */
@@ -63,10 +66,6 @@ export async function saveChange(
     return readWorkspace(transaction, now);
   }
   await write(transaction, change);
-  const { clock, ...records } = change;
   // The same workspace back means that nothing is drawn or scheduled again.
-  const isOnlyClock = Object.values(records).every(
-    (list) => Array.isArray(list) && list.length === 0,
-  );
-  return isOnlyClock ? before : applyChange(before, change);
+  return isOnlyClock(change) ? before : applyChange(before, change);
 }

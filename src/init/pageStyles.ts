@@ -1,7 +1,8 @@
 import { color } from '../theme/color';
-import { size } from '../theme/metrics';
+import { motion, opacity, size } from '../theme/metrics';
 import { FONT_FILES } from '../theme/typography';
 
+/* eslint-disable @typescript-eslint/no-require-imports -- how Metro takes assets */
 /** A tenth of the size. A page fetches a whole font only for a letter outside these. */
 const LATIN_FILES: typeof FONT_FILES = {
   Inter: require('../../assets/fonts/Inter_400Regular.latin.woff2'),
@@ -24,6 +25,10 @@ export function addPageStyles(): void {
     ${fontFaces(FONT_FILES, NOT_LATIN)}
     ${fontFaces(LATIN_FILES, LATIN)}
     :focus-visible:not(textarea) { outline: ${size.outline}px solid ${color.running}; outline-offset: ${size.outline}px }
+    [data-pressable] { touch-action: manipulation; user-select: none; -webkit-user-select: none }
+    [data-pressable]:not(:disabled) { cursor: pointer }
+    [data-pressable]:not(:disabled):active { opacity: ${opacity.pressed}; transform: scale(${motion.pressedScale}) }
+    @media (hover: hover) { [data-pressable]:not(:disabled):hover { filter: brightness(${motion.hoveredBrightness}) } }
     [data-landing]:focus-visible { outline: none }
     * { scrollbar-width: thin; scrollbar-color: ${color.track} ${color.clear} }
     ::placeholder { font-size: min(1em, 5.6vw); color: ${color.placeholder} }

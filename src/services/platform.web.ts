@@ -7,7 +7,7 @@ import { UnusableError } from './database/unusable';
 import { browserFiles } from './files/browser';
 import { createTabTitle } from './liveActivity/tabTitle';
 import type { Log } from './log';
-import { keepOffline } from './offline';
+import { installOffline } from './offline';
 import { createPageBasics } from './pageBasics';
 import { createBrowserReminders } from './reminders/browser';
 import type { Handover, Services } from './types';
@@ -22,7 +22,7 @@ async function claimDatabase(handover: Handover, log: Log): Promise<void> {
     log.error('reaching storage', error);
     throw new UnusableError('unsupported');
   }
-  keepOffline(handover, log).catch(log.caught('updating'));
+  installOffline(log);
   if (await mendLabel().catch(log.caught('checking the file’s label')))
     handover.onMended();
 }

@@ -1,12 +1,12 @@
 import { DamageError, isDamage } from '../db/damage';
 import { MAIN_FILE, type Connection } from '../db/files';
 import {
-  configure,
   DATABASE_VERSION,
   migrate,
   NewerDatabaseError,
   readVersion,
 } from '../db/migrations';
+import { configure } from '../db/pragmas';
 import { createQueue, type Queue } from '../db/queue';
 import { readWorkspace } from '../db/reads';
 import { findSafetyCopy, takeSafetyCopy } from '../db/safetyCopy';

@@ -9,7 +9,7 @@ import {
   noteTime,
 } from '../domain/clock/healing';
 import type { Progress } from '../domain/copies/progress';
-import type { Change } from '../domain/model/change';
+import { isOnlyClock, type Change } from '../domain/model/change';
 import type { Instant } from '../domain/model/records';
 import type { Rule } from '../domain/model/rule';
 import type { Workspace } from '../domain/model/workspace';
@@ -78,14 +78,10 @@ export function createWriter({
         past: readPast(transaction),
       });
       if (!change) return null;
-      const workspace = await saveChange(
-        transaction,
-        before,
-        change,
-        now,
-        report,
-      );
-      if (workspace !== before) await preview?.drop();
+      const [workspace] = await Promise.all([
+        saveChange(transaction, before, change, now, report),
+        isOnlyClock(change) || preview?.drop(),
+      ]);
       return { change, workspace };
     });
     if (!saved) return false;

@@ -1,37 +1,15 @@
 import type { ReactNode, Ref } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type View,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, StyleSheet, type View, type ViewProps } from 'react-native';
 
 import { motion, opacity } from '../theme/metrics';
 import { isRepeatTap } from './repeatTap';
-import { webOnly } from './webOnly';
 
-export interface TouchableProps extends Omit<
-  PressableProps,
-  'style' | 'onPress'
-> {
+export interface TouchableProps extends ViewProps {
   onPress: () => void;
-  style?: StyleProp<ViewStyle>;
+  disabled?: boolean;
   ref?: Ref<View>;
   /** It stays under the finger, and is meant to be pressed again and again. */
   repeats?: boolean;
-}
-
-/** A page presses only true buttons on Space, but tabs and switches should answer it too. */
-function pressOnSpace(onPress: () => void): object {
-  return webOnly({
-    onKeyDown(event: KeyboardEvent) {
-      if (event.key !== ' ') return;
-      event.preventDefault();
-      if (!event.repeat) onPress();
-    },
-  });
 }
 
 /**
@@ -49,12 +27,10 @@ export function Touchable({
     <Pressable
       role="button"
       {...props}
-      {...(props.role && props.role !== 'button' && pressOnSpace(onPress))}
       disabled={disabled}
       onPress={(event) => (!repeats && isRepeatTap(event)) || onPress()}
-      style={({ pressed, hovered }) => [
+      style={({ pressed }) => [
         style,
-        hovered && styles.hovered,
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
@@ -63,7 +39,6 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
-  hovered: { filter: `brightness(${motion.hoveredBrightness})` },
   pressed: {
     opacity: opacity.pressed,
     transform: [{ scale: motion.pressedScale }],

@@ -37,7 +37,7 @@ export function VirtualList<Item>({
     // Stands in only for rows that have not been drawn, and so measured, yet.
     estimateSize: () => size.bar + space.md,
     scrollMargin: headerBox.height,
-    overscan: 2,
+    overscan: 1,
   });
 
   useImperativeHandle(ref, () => ({

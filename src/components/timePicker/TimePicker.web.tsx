@@ -44,7 +44,12 @@ export function TimePicker({
           setWhole(!Number.isNaN(at));
           if (!Number.isNaN(at)) onPick(at);
         }}
-        onKeyDown={({ key }) => key === 'Enter' && isWhole && onSubmit?.()}
+        onKeyDown={(event) => {
+          if (event.key !== 'Enter') return;
+          // Or the key would be typed into the field that takes the focus.
+          event.preventDefault();
+          if (isWhole) onSubmit?.();
+        }}
         style={INPUT}
       />
       {!isWhole && (

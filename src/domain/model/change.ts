@@ -12,3 +12,9 @@ export interface Change extends Partial<Records> {
   /** Every stored record goes first. */
   replacesEverything?: true;
 }
+
+export function isOnlyClock({ clock, ...records }: Change): boolean {
+  return Object.values(records).every(
+    (list) => Array.isArray(list) && list.length === 0,
+  );
+}

@@ -19,6 +19,7 @@ import { canSave } from '../../domain/tasks/editing';
 import { placeWords } from '../../domain/tasks/saving';
 import { findNearTwin } from '../../domain/titles/namesakes';
 import { checkNote, checkTitle } from '../../domain/titles/titles';
+import { useMinute } from '../../hooks/useClock';
 import { useActions, useStoreState } from '../../hooks/useRuntime';
 import { useSheetTask } from '../../hooks/useSheetTask';
 import { layout } from '../../theme/layout';
@@ -33,6 +34,7 @@ function TaskEditForm({
 }): ReactNode {
   const { edit, finish, remove, moveToBacklog } = useActions();
   const workspace = useStoreState((state) => state.workspace);
+  const now = useMinute();
   const [note, setNote] = useState<string>();
   const noteCheck = checkNote(note ?? task.note ?? '');
   // Time words that the title already has are part of its name.
@@ -53,7 +55,7 @@ function TaskEditForm({
       ? meaningOf(retyped(draft, typed))
       : { title: typed, due: undefined };
     return (
-      canSave(title, due, Date.now()) &&
+      canSave(title, due, now) &&
       noteCheck.isValid &&
       edit(task.id, { title, note, due })
     );

@@ -2,6 +2,7 @@ import {
   backupDatabaseAsync,
   openDatabaseAsync,
   type SQLiteDatabase,
+  type SQLiteStatement,
 } from 'expo-sqlite';
 
 import type { DatabaseFiles } from '../../db/files';
@@ -23,6 +24,8 @@ export function createExpoSqlite(): Pick<DatabaseFiles, 'open' | 'backup'> {
         useNewConnection: true,
       });
       opened.set(name, database);
+      // The app has a few dozen statements, and each is prepared once. Closing frees them.
+      const idle = new Map<string, SQLiteStatement>();
 
       // Android closes the connection when a background task ends, though JavaScript may live on.
       async function explain(error: unknown): Promise<never> {
@@ -36,16 +39,19 @@ export function createExpoSqlite(): Pick<DatabaseFiles, 'open' | 'backup'> {
       return {
         exec: (statements) => database.execAsync(statements).catch(explain),
         async query<Row>(source: string, params: SqlValue[] = []) {
-          const statement = await database.prepareAsync(source).catch(explain);
+          const statement =
+            idle.get(source) ??
+            (await database.prepareAsync(source).catch(explain));
+          idle.delete(source);
           try {
-            return await (
-              await statement.executeAsync<Row>(params)
-            ).getAllAsync();
+            const result = await statement.executeAsync<Row>(params);
+            const rows = await result.getAllAsync();
+            idle.set(source, statement);
+            return rows;
           } catch (error) {
-            return await explain(error);
-          } finally {
-            // After a failed step this fails too, in words that would hide the cause. Nothing need wait for it.
-            void Promise.allSettled([statement.finalizeAsync()]);
+            // After a failed step this fails too, in words that would hide the cause.
+            await Promise.allSettled([statement.finalizeAsync()]);
+            return explain(error);
           }
         },
         close: () => database.closeAsync(),

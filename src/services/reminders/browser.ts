@@ -85,13 +85,18 @@ function onWorkerAnswer(listener: AnswerListener): () => void {
 }
 
 export function createBrowserReminders(basics: Basics): Reminders {
-  let justRead: Permission | null = null;
-
-  // Each reading blocks the page, so a run of reminders shares one.
-  async function permissionStatus(): Promise<Permission> {
-    if (!justRead) setTimeout(() => (justRead = null));
-    return (justRead ??= readPermission());
-  }
+  // Each reading blocks the page, so it stands until the user can have changed it.
+  let permission: Permission | null = null;
+  const permissionStatus = async () => (permission ??= readPermission());
+  const forgetPermission = () => void (permission = null);
+  addEventListener('focus', forgetPermission);
+  addEventListener('visibilitychange', forgetPermission, true);
+  navigator.permissions
+    ?.query({ name: 'notifications' })
+    .then(
+      (status) => (status.onchange = forgetPermission),
+      basics.log.caught('watching the permission'),
+    );
 
   const inPage = createInProcessReminders(basics, show, permissionStatus);
   return {
@@ -110,7 +115,7 @@ export function createBrowserReminders(basics: Basics): Reminders {
     },
     async requestPermission() {
       await Notification.requestPermission();
-      justRead = null;
+      forgetPermission();
     },
     limitation: limitation(),
   };

@@ -81,14 +81,13 @@ export function createBacklogActions({
         const written = savings.filter(({ outcome }) => outcome !== 'known');
         const first = written[0] ?? savings[0];
         if (!first) return {};
-        const undoable = {
-          text: `Added ${countTasksWords(written.length)}`,
-          undo: undoSaving(savings),
-        };
         return {
           highlighted: { taskId: first.task.id },
           ...(options?.isUndoable && written.length > 0
-            ? offerUndo(store.getState(), undoable)
+            ? offerUndo(store.getState(), {
+                text: `Added ${countTasksWords(written.length)}`,
+                undo: undoSaving(savings),
+              })
             : first.outcome !== 'new' && confirmation(savedWords(first))),
         };
       }),

@@ -1,4 +1,5 @@
 import { MAIN_FILE } from '../../db/files';
+import { configure, configureForBulk } from '../../db/pragmas';
 import { countTasks, readRecords } from '../../db/reads';
 import { eraseCopies } from '../../db/safetyCopy';
 import type { MendedCopy } from '../../domain/copies/mending';
@@ -20,7 +21,7 @@ import type { ActionTools } from './tools';
 /** A copy that has passed every check, and waits for the user's Replace. */
 export interface CheckedCopy extends MendedCopy {
   tasksHere: number;
-  /** The safety copy of what it replaces, which is taken while the user decides. */
+  /** The safety copy of what it replaces, which is taken while the file is checked. */
   safeguarded: Promise<void>;
 }
 
@@ -78,11 +79,17 @@ export function createDataActions({
     whenDone: string,
     report?: Progress,
   ): Promise<boolean> {
-    const isSaved = await commit(
-      () => ({ ...records, replacesEverything: true }),
+    // Queued together, so that nothing comes between them.
+    const prepared = queue(configureForBulk);
+    const committed = commit(
+      () => prepared.then(() => ({ ...records, replacesEverything: true })),
       () => ({ ...NO_TASK_REFERENCES, ...confirmation(whenDone) }),
       report,
     );
+    await Promise.all([prepared, queue(configure)]).catch(
+      log.caught('configuring the database'),
+    );
+    const isSaved = await committed;
     if (isSaved) void loadHistory();
     return isSaved;
   }
@@ -137,8 +144,9 @@ export function createDataActions({
         const picked = (file = await services.files.pick());
         if (!picked) return null;
         checkCopySize(picked.size);
+        const safeguarded = safekeeping.takeNow();
         const copy = await showing('Checking the copy', async (report) => {
-          // Loaded on demand, since the schema library is large and seldom needed.
+          // Kept out of the first script, since it is seldom needed.
           const { readCopy } = await import('../../domain/copies/copyReader');
           return readCopy(await picked.read(), Date.now(), report);
         });
@@ -146,7 +154,7 @@ export function createDataActions({
         return {
           ...copy,
           tasksHere: isReady ? await queue(countTasks) : 0,
-          safeguarded: safekeeping.takeNow(),
+          safeguarded,
         };
       } catch (error) {
         if (error instanceof Stopped) return null;

@@ -37,8 +37,8 @@ export function isSure(
 
   if (start.tags().has('result/relativeDate')) {
     if (!COUNTS_AHEAD.test(text) && !(opens && isMarked)) return null;
-    // Beside an amount it may be a pace: "Run 5k in 30 minutes".
-    const isPace = !isAsked && !isPaired && /\d\S*(?: \S+)?$/.test(before);
+    // "Run 5k in 30 minutes".
+    const isPace = /^(?:run|walk|swim|row|cycle|write|read|do) \d/.test(before);
     return !isPace && !isName && !/few|an day|\|of /.test(`${text}|${after}`);
   }
   // A month alone may be a name, and "1/2" an amount.
