@@ -65,8 +65,6 @@ test('a new build leaves an open tab alone, then takes over whole at a launch', 
   const isNew = () => page.locator('script[src*=second]').count();
   const cached = () =>
     page.evaluate(async () => {
-      // Under test, the old worker goes idle and gives way only after a request.
-      await fetch('/manifest.webmanifest');
       const cache = await caches.open((await caches.keys())[0]);
       return (await cache.keys()).map(({ url }) => url).join();
     });
