@@ -31,14 +31,12 @@ function burst() {
 
 /** In the page: the database file, without the header that expo-sqlite's storage puts before it. */
 async function databaseBytes() {
-  for await (const folder of (
-    await navigator.storage.getDirectory()
-  ).values()) {
-    for await (const handle of folder.values()) {
-      const body = (await handle.getFile()).slice(4096);
-      if ((await body.slice(0, 6).text()) === 'SQLite')
-        return new Uint8Array(await body.arrayBuffer());
-    }
+  const root = await navigator.storage.getDirectory();
+  const pool = await root.getDirectoryHandle('expo-sqlite');
+  for await (const handle of pool.values()) {
+    const file = await handle.getFile();
+    if ((await file.slice(0, 10).text()) === '/tasks.db\0')
+      return new Uint8Array(await file.slice(4096).arrayBuffer());
   }
 }
 
@@ -58,15 +56,22 @@ for (let round = 0; round <= KILLS; round++) {
     await drive(page).isOn('First');
   }
   await page.getByRole('timer').waitFor();
+  const firstShown = await page.locator('h2').first().textContent();
+  // Stats reads the database, so by now SQLite has rolled back any half-made write.
+  await drive(page).tab('Stats');
+  await page.getByLabel(/^Interruptions: \d/).waitFor();
+  await drive(page).tab('Focus');
 
   writeFileSync(copy, await page.evaluate(databaseBytes));
   const database = new sqlite.Database(copy);
   assertSound((statement) => database.all(statement));
-  const { switches, tasks } = database.get(
-    'SELECT count(*) AS switches, (SELECT count(*) FROM tasks) AS tasks FROM switches',
+  const { switches, tasks, current } = database.get(
+    `SELECT count(*) AS switches, (SELECT count(*) FROM tasks) AS tasks,
+      (SELECT title FROM tasks WHERE status = 'active') AS current FROM switches`,
   );
   database.close();
   assert.equal(tasks, 2);
+  assert.equal(firstShown, current, 'the first paint was stale');
   assert.ok(
     switches >= stored + shown,
     `${stored + shown} switches were shown, but ${switches} stored`,
