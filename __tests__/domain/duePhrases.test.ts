@@ -247,7 +247,7 @@ const fixture = (name) =>
     readFileSync(join(__dirname, `../fixtures/due/${name}.txt`), 'utf8'),
   ).filter(([text]) => !text.startsWith('#'));
 
-describe.each(['', 'fresh-'])('the %smodel-labelled texts', (batch) => {
+describe.each(['', 'fresh-', 'blind-'])('the %smodel-labelled texts', (batch) => {
   test('at least 85% are set rightly, at most 2% wrongly, and few are missed', () => {
     const results = fixture(`${batch}reminders`).map(([typed, label]) => {
       const { outcome, due } = reading(typed);

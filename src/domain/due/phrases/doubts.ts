@@ -12,6 +12,9 @@ const DESCRIBES = /\b(?:the|an|my|y?our|to|about|until|from|of|since|was)$/;
 /** These start a new clause, so the time before them describes nothing. */
 const NEW_CLAUSE =
   /^(?:$|(?:to|at|on|in|for|from|with|about|re|and|or|so|if|as|when|that|because|before|after|until|by|i|we|my|the|an|is|every|please|remind)\b)/;
+/** "Black Friday", "John 3:16", "Learn Tomorrow Never Knows". The bar marks the mention's end. */
+const NAME =
+  / [A-Z]\w+(?: (?:in \d+ )?[A-Z][a-z]+\|| \d:\d\d\||\|[A-Z][a-z]+$)/;
 
 /** The one step that decides whether a mention is the reminder's time, by its place in the sentence. Null means that it is no time at all. */
 export function isSure(
@@ -27,13 +30,13 @@ export function isSure(
     (other) => other.from === to && other.kind !== 'length',
   );
   const leadsOn = next !== undefined && isSure(next, all, words) !== null;
+  const follows = all.some((other) => other.to === from && other.kind !== kind);
   const isPaired = leadsOn || all.some((other) => other.to === from);
   const opens = /^$|\b(?:me|reminder|alarm)$/.test(before);
   const closes = leadsOn || NEW_CLAUSE.test(after) || /[,;:.)–—-]$/.test(typed);
   const isExact = kind === 'clock' && !EVERYDAY.test(text);
   const isMarked = /^for/.test(lead) ? isAsked || isPaired || isExact : !!lead;
-  // "Black Friday", "John 3:16", "Around the World in 80 Days".
-  const isName = / [A-Z]\w+ (?:(?:in \d+ )?[A-Z][a-z]+|\d:\d\d)$/.test(typed);
+  const isName = NAME.test(`${typed}|${words[to]?.typed ?? ''}`);
 
   if (start.tags().has('result/relativeDate')) {
     if (!COUNTS_AHEAD.test(text) && !(opens && isMarked)) return null;
@@ -47,10 +50,13 @@ export function isSure(
   if (!closes && !opens && text.includes('/')) return null;
   if (EVERYDAY.test(text)) {
     if (kind === 'day' && /^in|the s/.test(lead + text)) return null;
+    // "Tomorrow 9.30" and "10am Sat" finish a time, where "Release 2.10 tomorrow" does not start one.
+    if (!lead && follows && kind !== 'part') return closes;
     if (!lead && !(closes && isPaired)) return opens && next ? false : null;
     if (!closes && !opens && !isPaired) return isAsked ? false : null;
     // "Set the oven at 20" is a level.
-    const isLevel = /^(?:set|cap) /.test(before) || !/at/.test(lead);
+    const isLevel =
+      /^(?:set|cap) /.test(before) || !/at (?!\d{3}$)/.test(lead + text);
     if (kind === 'clock') return lead ? isAsked || !isLevel : null;
   }
   // More of the time than is understood, or a day in a clause of its own: "what broke on Tuesday".

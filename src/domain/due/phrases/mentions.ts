@@ -27,7 +27,7 @@ const parser = (
 const OUR_PARSERS = [
   // "Half past 5", "quarter to 6", "half 5".
   parser(
-    /\b(?:at )?(?:an )?(half|quarter|(?<=at )(?:5|10|20|25))(?: (past|after|to)|(?<=half)) (1[0-2]|[1-9])(?: ?[ap]m)?\b/,
+    /\b(?:at )?(?:an )?(half|quarter|(?:5|10|20|25)(?:(?<=at \d+)|(?= past)))(?: (past|after|to)|(?<=half)) (1[0-2]|[1-9])(?: ?[ap]m)?\b/,
     ([, amount, side, hour]) => {
       const minute = Number(amount) || (amount === 'half' ? 30 : 15);
       return side === 'to'
@@ -37,7 +37,7 @@ const OUR_PARSERS = [
   ),
   // "17h30", "at 1745", "at five thirty", "by 5".
   parser(
-    /\b(?:at |(?<=\b(?:by|for|around|about|before) )|(?<!in )(?=\d\d?(?:h\d\d| \d\d ?[ap]m)))(2[0-3]|[01]?\d)(?:(?:h| |(?<=\d\d))([0-5]\d)|h)?(?: ?[ap]m)?\b/,
+    /\b(?:at |(?<=\b(?:by|for|around|about|before) )|(?<!in )(?=\d\d?(?:h\d\d| \d\d ?[ap]m)))(2[0-3]|[01]?\d)(?:(?:h| |(?<=\d\d|at \d))([0-5]\d)|h)?(?: ?[ap]m)?\b/,
     ([, hour, minute = 0]) => ({ hour: Number(hour), minute: Number(minute) }),
   ),
   parser(
