@@ -57,8 +57,7 @@ export function drive(page) {
     await field(name).press('Enter');
   }
 
-  async function chooseCopy(records) {
-    await page.getByRole('tab', { name: 'Settings' }).click();
+  async function pickCopy(records) {
     const [chooser] = await Promise.all([
       page.waitForEvent('filechooser'),
       button('Restore a copy').click(),
@@ -75,6 +74,11 @@ export function drive(page) {
       mimeType: 'application/json',
       buffer: Buffer.from(JSON.stringify(copy)),
     });
+  }
+
+  async function chooseCopy(records) {
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await pickCopy(records);
   }
 
   return {
@@ -96,6 +100,7 @@ export function drive(page) {
       await enter('What came up?', title);
       await isOn(title);
     },
+    pickCopy,
     /** Leaves the restore waiting for Replace. */
     chooseCopy,
     async restore(records) {

@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { createProfile } from '../bench/profile.mjs';
 import { generateCopy } from '../bench/stores.mjs';
 import { serve } from '../scripts/lib/server.mjs';
-import { drive, expect, test } from './app.mjs';
+import { drive, expect, parkedTask, test } from './app.mjs';
 
 const POOL_HEADER = 4096;
 const DAMAGED = 'Your data is damaged or missing';
@@ -71,6 +71,16 @@ test('a damaged page of sessions is told, with a way on', async ({
   await app.press('Start afresh');
   await app.press('Start afresh');
   await app.start('New day');
+});
+
+test('a saved copy is restored over a damaged file', async ({ app, page }) => {
+  await damage({ app, page }, POOL_HEADER, 16);
+  await app.pickCopy({ tasks: [parkedTask('Taxes', 5)] });
+  await app.press('Replace');
+  await app.press('Resume Taxes');
+  await app.isOn('Taxes');
+  await page.reload();
+  await app.isOn('Taxes');
 });
 
 test('a damaged byte in the pool’s header is mended, and said so', async ({

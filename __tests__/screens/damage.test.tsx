@@ -154,7 +154,86 @@ test('Delete all data works with no room to write', async () => {
 test('a migration is preceded by a safety copy of the old version', async () => {
   spoil(() => readFileSync(join(__dirname, '../fixtures/version-1.db')));
   await device.launch();
-  expect(readFileSync(join(folder, safetyCopies()[0])).readUInt32BE(60)).toBe(
-    1,
+  const { name } = await device.act('findSafetyCopy');
+  expect(readFileSync(join(folder, name)).readUInt32BE(60)).toBe(1);
+});
+
+const filesHolding = (title) =>
+  readdirSync(folder).filter(
+    (name) =>
+      name.endsWith('.db') && readFileSync(join(folder, name)).includes(title),
   );
+
+test('the safety copy before a restore holds all that Replace took away, and outlasts a bad file', async () => {
+  await device.wait(HOUR);
+  device.offerFile(device.savedFile);
+  const copy = await device.act('chooseCopy');
+  await device.add('Added after choosing');
+  await device.act('restoreCopy', copy);
+  device.offerFile('junk');
+  await expect(device.act('chooseCopy')).rejects.toThrow();
+  await device.relaunch();
+  await lull();
+  expect(safetyCopies()).toEqual(['safety-2.db']);
+  expect(filesHolding('Added after choosing')).toEqual(['safety-2.db']);
+});
+
+test('a safety copy from a newer version is not offered', async () => {
+  const [name] = safetyCopies();
+  writeFileSync(
+    join(folder, name),
+    readFileSync(join(folder, name)).fill(9, 63, 64),
+  );
+  spoil((bytes) => bytes.fill(9, 63, 64));
+  await openApp(device);
+  await press('Other ways on');
+  expect(screen.getByText(/no safety copy that can be used/)).toBeOnTheScreen();
+});
+
+test('a restore over a damaged file that cannot be written leaves every way out open', async () => {
+  device.offerFile(device.savedFile);
+  const bytes = spoil((file) => file.fill('?', 0, 16));
+  await openApp(device);
+  await press('Restore a copy');
+  device.faults.failAll = true;
+  await press('Replace');
+  expect(screen.getByText("Couldn't save — try again")).toBeOnTheScreen();
+  expect(readFileSync(path).equals(bytes)).toBe(true);
+  device.faults.failAll = false;
+  await press('Cancel');
+  await press(/^Use the safety copy/);
+  expect(heading('Call')).toBeOnTheScreen();
+});
+
+describe('with no safety copy, as after the first release', () => {
+  async function openWithDamaged(part) {
+    spoil(() => readFileSync(join(__dirname, '../fixtures/version-1.db')));
+    const [{ rootpage }] = await device.sql.query(
+      'SELECT rootpage FROM sqlite_schema WHERE name = ?',
+      [part],
+    );
+    spoil((bytes) => bytes.fill(0xff, (rootpage - 1) * PAGE, rootpage * PAGE));
+    rmSync(join(folder, safetyCopies()[0]));
+    await openApp(device);
+    await andSettle(lull);
+    await press('Try to mend it');
+  }
+
+  test('a damaged index is mended with every record', async () => {
+    await openWithDamaged('switches_by_time');
+    expect(heading('Reply to landlord')).toBeOnTheScreen();
+    await andSettle(() => device.act('saveCopy'));
+    const ids = (text) => text.match(/"id":"[^"]+"/g);
+    expect(ids(device.savedFile)).toEqual(
+      ids(
+        readFileSync(join(__dirname, '../fixtures/copy-format-1.json'), 'utf8'),
+      ),
+    );
+  });
+
+  test('damaged records are not passed off as whole', async () => {
+    await openWithDamaged('sessions');
+    expect(screen.getByText(/couldn’t be mended/)).toBeOnTheScreen();
+    expect(filesHolding('Reply to landlord')).toEqual(['tasks.db']);
+  });
 });

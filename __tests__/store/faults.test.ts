@@ -9,7 +9,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { HOUR } from '../../src/domain/time/durations';
-import { launchedDevice } from '../support/device';
+import { launchedDevice, settle } from '../support/device';
 
 const FIXTURES = join(__dirname, '../fixtures');
 
@@ -142,9 +142,8 @@ test('"Delete all data" leaves no title in any file', async () => {
     title: 'Renamed',
   });
   expect(readFileSync(path).includes('Secret')).toBe(true);
-  await device.runtime.actions
-    .chooseCopy()
-    .then(({ safeguarded }) => safeguarded);
+  jest.advanceTimersByTime(3000);
+  await settle();
   expect(readdirSync(folder)).toContain('safety-1.db');
   await device.act('deleteAllData');
   device.database.close();

@@ -1,3 +1,4 @@
+import { RECORD_LISTS } from '../domain/copies/progress';
 import { configureForBulk } from './pragmas';
 import { StorageError, type Sql } from './sql';
 
@@ -8,7 +9,6 @@ export class DamageError extends Error {
 
 const SIGNS =
   /malformed|not a database|corrupt|unsupported file format|no such (?:table|column)|duplicate column|already exists/i;
-const TABLES = ['tasks', 'sessions', 'switches', 'settings'];
 
 export function isDamage(error: unknown): boolean {
   return (
@@ -23,7 +23,7 @@ export async function isSound(sql: Sql): Promise<boolean> {
     await configureForBulk(sql);
     for (const check of [
       'quick_check(1)',
-      ...TABLES.map((table) => `integrity_check(${table})`),
+      ...RECORD_LISTS.map((table) => `integrity_check(${table})`),
     ]) {
       const [verdict = {}] = await sql.query<object>(`PRAGMA ${check}`);
       if (Object.values(verdict)[0] !== 'ok') return false;

@@ -4,6 +4,11 @@ export const MAIN_FILE = 'tasks.db';
 /** Where a damaged database is kept, whole, once the user has chosen a way out. */
 export const SET_ASIDE_FILE = 'damaged.db';
 
+export const withJournal = (name: string): string[] => [
+  name,
+  `${name}-journal`,
+];
+
 export interface Connection extends Sql {
   close(): Promise<void>;
 }

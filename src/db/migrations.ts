@@ -101,11 +101,15 @@ export async function readVersion(sql: Sql): Promise<number> {
   return version;
 }
 
-export async function migrate(sql: Sql, version: number): Promise<void> {
-  if (version === DATABASE_VERSION) return;
+export async function migrate(
+  sql: Sql,
+  from: number,
+  to = DATABASE_VERSION,
+): Promise<void> {
+  if (from === to) return;
   await inTransaction(sql, (transaction) =>
     transaction.exec(
-      `${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${DATABASE_VERSION}`,
+      `${MIGRATIONS.slice(from, to).join('')} PRAGMA user_version = ${to}`,
     ),
   );
 }

@@ -1,4 +1,5 @@
 import { ClosedDatabaseError, type Sql } from './sql';
+import { createTurns } from './turns';
 
 export interface Queue {
   <Result>(job: (sql: Sql) => Promise<Result>): Promise<Result>;
@@ -21,14 +22,7 @@ interface Hooks {
  */
 export function createQueue({ reopen, onError }: Hooks): Queue {
   let connection: Promise<Sql>;
-  let tail = Promise.resolve();
-
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = tail.then(work);
-    // Each job's caller hears of its error, so the next job need not.
-    tail = Promise.allSettled([result]).then(() => {});
-    return result;
-  }
+  const inTurn = createTurns();
 
   async function run<Result>(
     job: (sql: Sql) => Promise<Result>,
@@ -37,20 +31,23 @@ export function createQueue({ reopen, onError }: Hooks): Queue {
     try {
       return await job(sql);
     } catch (error) {
-      if (!(error instanceof ClosedDatabaseError)) {
-        onError(error);
-        throw error;
-      }
+      if (!(error instanceof ClosedDatabaseError)) throw error;
       const reopened = await reopen();
       connection = Promise.resolve(reopened);
       return job(reopened);
     }
   }
 
+  function report(error: unknown): never {
+    onError(error);
+    throw error;
+  }
+
   return Object.assign(
-    <Result>(job: (sql: Sql) => Promise<Result>) => inTurn(() => run(job)),
+    <Result>(job: (sql: Sql) => Promise<Result>) =>
+      inTurn(() => run(job).catch(report)),
     {
-      idle: () => tail,
+      idle: inTurn.idle,
       connect: (connect: () => Promise<Sql>) =>
         inTurn(async () => void (await (connection = connect()))),
     },

@@ -1,7 +1,8 @@
 import type { Instant } from '../domain/model/records';
 import { MINUTE } from '../domain/time/durations';
-import { DamageError, isDamage, isSound } from './damage';
+import { isDamage, isSound } from './damage';
 import { MAIN_FILE, SET_ASIDE_FILE, type DatabaseFiles } from './files';
+import { NewerDatabaseError, readVersion } from './migrations';
 import { asStorageError, withStorageErrors, type Sql } from './sql';
 
 /** They take turns, so the last good copy stands until a new one has passed its check. */
@@ -10,6 +11,7 @@ const SLOTS = ['safety-1.db', 'safety-2.db'] as const;
 export interface SafetyCopy {
   name: string;
   takenAt: Instant;
+  isChecked: boolean;
 }
 
 export async function withFile<Result>(
@@ -25,60 +27,90 @@ export async function withFile<Result>(
   }
 }
 
-/** A copy is sealed, last of all, with the minute that it was taken. Zero is no seal. */
-async function readSeal(sql: Sql): Promise<Instant> {
+/** A copy is stamped with the minute that it was taken, which is negative until it has passed its check. */
+const stamp = (sql: Sql, { takenAt, isChecked }: SafetyCopy) =>
+  sql.exec(
+    `PRAGMA application_id = ${isChecked ? '' : '-'}${Math.floor(takenAt / MINUTE)}`,
+  );
+
+async function readStamp(sql: Sql): Promise<number> {
+  // A copy from a newer version is of no use to this one.
+  await readVersion(sql);
   const [row] = await sql.query<{ application_id: number }>(
     'PRAGMA application_id',
   );
   return (row?.application_id ?? 0) * MINUTE;
 }
 
-/** The latest sealed copy that also passes `test`. */
-export async function findSafetyCopy(
-  files: DatabaseFiles,
-  test?: (sql: Sql) => Promise<boolean>,
-): Promise<SafetyCopy | null> {
-  let latest: SafetyCopy | null = null;
+/** Latest first. */
+export async function listCopies(files: DatabaseFiles): Promise<SafetyCopy[]> {
+  const copies: SafetyCopy[] = [];
   for (const name of SLOTS) {
     if (!(await files.has(name))) continue;
-    const takenAt = await withFile(files, name, async (sql) =>
-      !test || (await test(sql)) ? readSeal(sql) : 0,
-    ).catch((error) => {
-      if (!isDamage(error)) throw error;
-      return 0;
+    const at = await withFile(files, name, readStamp).catch((error) => {
+      if (isDamage(error) || error instanceof NewerDatabaseError) return 0;
+      throw error;
     });
-    if (takenAt > (latest?.takenAt ?? 0)) latest = { name, takenAt };
+    if (at) copies.push({ name, takenAt: Math.abs(at), isChecked: at > 0 });
   }
-  return latest;
+  return copies.sort(
+    (a, b) => b.takenAt - a.takenAt || +a.isChecked - +b.isChecked,
+  );
 }
 
-/** `whileStill` runs the backup with no write under way. Throws a `DamageError` if what it copied is damaged. */
-export async function takeSafetyCopy(
+/** The latest copy that passes its check now. */
+export async function findSoundCopy(
   files: DatabaseFiles,
-  now: Instant,
-  whileStill: (backup: () => Promise<void>) => Promise<void>,
-): Promise<void> {
-  const [first, second] = SLOTS;
-  const [name, older] =
-    (await findSafetyCopy(files))?.name === first
-      ? [second, first]
-      : [first, second];
+): Promise<SafetyCopy | null> {
+  for (const copy of await listCopies(files))
+    if (await withFile(files, copy.name, isSound)) return copy;
+  return null;
+}
+
+/** Makes a database in the slot that the last good copy is not in, and gives its name. If `fill` throws, nothing is left. */
+export async function fillSpareSlot(
+  files: DatabaseFiles,
+  fill: (sql: Sql, name: string) => Promise<unknown>,
+): Promise<string> {
+  const good = (await listCopies(files)).find(({ isChecked }) => isChecked);
+  const name = SLOTS[good?.name === SLOTS[0] ? 1 : 0];
   await files.remove(name);
   try {
-    await withFile(files, name, async (copy) => {
-      await copy.exec('PRAGMA journal_mode = OFF');
-      await whileStill(() =>
-        files.backup(MAIN_FILE, name).catch(asStorageError),
-      );
-      await copy.exec('PRAGMA application_id = 0');
-      if (!(await isSound(copy))) throw new DamageError();
-      await copy.exec(`PRAGMA application_id = ${Math.floor(now / MINUTE)}`);
+    await withFile(files, name, async (sql) => {
+      await sql.exec('PRAGMA journal_mode = OFF');
+      await fill(sql, name);
     });
+    return name;
   } catch (error) {
     await files.remove(name);
     throw error;
   }
-  await files.remove(older);
+}
+
+/** Quick, since the check comes later. `whileStill` runs the backup with no write under way. */
+export async function takeSafetyCopy(
+  files: DatabaseFiles,
+  takenAt: Instant,
+  whileStill: (backup: () => Promise<void>) => Promise<void>,
+): Promise<void> {
+  await fillSpareSlot(files, async (sql, name) => {
+    await whileStill(() => files.backup(MAIN_FILE, name).catch(asStorageError));
+    await stamp(sql, { name, takenAt, isChecked: false });
+  });
+}
+
+/** A new copy that is sound replaces the older one. One that is not is removed, and this gives false. */
+export async function checkNewCopy(files: DatabaseFiles): Promise<boolean> {
+  const copy = (await listCopies(files)).find(({ isChecked }) => !isChecked);
+  if (!copy) return false;
+  const isChecked = await withFile(files, copy.name, async (sql) => {
+    if (!(await isSound(sql))) return false;
+    await stamp(sql, { ...copy, isChecked: true });
+    return true;
+  });
+  for (const name of SLOTS)
+    if ((name === copy.name) !== isChecked) await files.remove(name);
+  return isChecked;
 }
 
 export async function eraseCopies(files: DatabaseFiles): Promise<void> {

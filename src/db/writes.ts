@@ -37,7 +37,7 @@ async function write(
     );
 }
 
-async function replaceEverything(
+export async function replaceEverything(
   sql: Sql,
   records: Change,
   report?: Progress,
@@ -48,7 +48,7 @@ async function replaceEverything(
   );
   await sql.exec(`${indexes.map(({ name }) => `DROP INDEX ${name};`).join('')}
     DELETE FROM switches; DELETE FROM sessions; DELETE FROM tasks; DELETE FROM settings; DELETE FROM clock`);
-  await write(sql, records, report);
+  await write(sql, { ...records, replacesEverything: true }, report);
   await report?.(1);
   await sql.exec(indexes.map((index) => `${index.sql};`).join(''));
 }

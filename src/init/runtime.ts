@@ -21,6 +21,7 @@ import type { Actions, Runtime } from '../store/runtime';
 import { createSafekeeping } from '../store/safekeeping';
 import { createAppStore } from '../store/state';
 import { createSystemSync, type SystemSync } from '../store/systemSync';
+import { createLongWork } from '../store/work';
 import { createWriter } from '../store/writer';
 
 /** Starts opening the database at once. Actions taken before it is open wait their turn. */
@@ -75,6 +76,7 @@ export function startRuntime(services: Services): Runtime {
   );
   const tools: ActionTools = {
     ...writer,
+    ...createLongWork(store),
     store,
     drafts,
     services,
@@ -95,6 +97,7 @@ export function startRuntime(services: Services): Runtime {
     ...createFixActions(tools),
     ...createHistoryActions(tools),
     ...createRecoveryActions(tools),
+    stopWork: tools.stopWork,
     askPermission: sync.askPermission,
   };
   const incoming = createIncomingActions(tools, actions);

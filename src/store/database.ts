@@ -9,7 +9,7 @@ import {
 import { configure } from '../db/pragmas';
 import { createQueue, type Queue } from '../db/queue';
 import { readWorkspace } from '../db/reads';
-import { findSafetyCopy, takeSafetyCopy } from '../db/safetyCopy';
+import { listCopies, takeSafetyCopy } from '../db/safetyCopy';
 import { StorageError, withStorageErrors, type Sql } from '../db/sql';
 import type { Workspace } from '../domain/model/workspace';
 import { UnusableError } from '../services/database/unusable';
@@ -108,19 +108,15 @@ export function createDatabase({
       version === 0 &&
       !isChosen &&
       (draftStorage.getItem(HAD_DATA_KEY) === 'true' ||
-        (await findSafetyCopy(files)))
+        (await listCopies(files)).length > 0)
     )
       throw new DamageError();
     await configure(sql);
-    if (version > 0 && version < DATABASE_VERSION) {
+    // The migration is one transaction, so with no room for a copy it can still go ahead.
+    if (version > 0 && version < DATABASE_VERSION)
       await takeSafetyCopy(files, Date.now(), (backup) => backup()).catch(
-        (error) => {
-          if (isDamage(error)) throw error;
-          // The migration is one transaction, so with no room for a copy it can still go ahead.
-          log.error('taking a safety copy', error);
-        },
+        log.caught('taking a safety copy'),
       );
-    }
     await migrate(sql, version);
     const workspace = await readWorkspace(sql, Date.now());
     await onLoading(workspace, store.getState().phase.name === 'elsewhere');
@@ -154,6 +150,7 @@ export function createDatabase({
         });
       } catch (error) {
         log.error('opening the database', error);
+        await close();
         store.setState({ phase: phaseFor(error) });
         await preview?.drop();
         return false;

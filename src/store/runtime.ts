@@ -9,6 +9,7 @@ import type { TimerActions } from './actions/timer';
 import type { DraftStore } from './drafts';
 import type { AppStore } from './state';
 import type { SystemSync } from './systemSync';
+import type { LongWork } from './work';
 
 export type Actions = TimerActions &
   ClosingActions &
@@ -17,6 +18,7 @@ export type Actions = TimerActions &
   FixActions &
   RecoveryActions &
   HistoryActions &
+  Pick<LongWork, 'stopWork'> &
   Pick<SystemSync, 'askPermission'>;
 
 /** The whole app but its screens. */

@@ -1,6 +1,7 @@
-import { isDamage } from '../db/damage';
+import { DamageError, isDamage } from '../db/damage';
 import { hasTasks, readMegabytes } from '../db/reads';
-import { findSafetyCopy, takeSafetyCopy } from '../db/safetyCopy';
+import { checkNewCopy, listCopies, takeSafetyCopy } from '../db/safetyCopy';
+import { createTurns } from '../db/turns';
 import { DAY, MINUTE, SECOND } from '../domain/time/durations';
 import type { Services } from '../services/types';
 import type { Database } from './database';
@@ -13,8 +14,8 @@ const [SHORTEST_LULL_MS, LONGEST_LULL_MS] = [2 * SECOND, 5 * MINUTE];
 export interface Safekeeping {
   /** Takes the day's copy once the user has been still for a while. Each call starts the wait again. */
   whenStill(): void;
-  /** Never rejects: without a new copy, the last one stands. */
-  takeNow(): Promise<void>;
+  /** It is checked at the next lull. */
+  takeNow(): Promise<unknown>;
   /** Runs `work` while no copy is being taken. */
   alone<Result>(work: () => Promise<Result>): Promise<Result>;
   stop(): void;
@@ -26,13 +27,7 @@ export function createSafekeeping(
   { databaseFiles: files, log }: Services,
 ): Safekeeping {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let tail: Promise<unknown> = Promise.resolve();
-
-  function alone<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = tail.then(work);
-    tail = Promise.allSettled([result]);
-    return result;
-  }
+  const alone = createTurns();
 
   const attempt = (work: () => Promise<void>) =>
     alone(async () =>
@@ -43,11 +38,30 @@ export function createSafekeeping(
         : log.error('taking a safety copy', error),
     );
 
-  async function take(): Promise<void> {
-    // An empty database is nothing to go back to.
-    if (!(await queue(hasTasks))) return;
+  /** False for an empty database, which is nothing to go back to. */
+  async function take(): Promise<boolean> {
+    if (!(await queue(hasTasks))) return false;
     rememberHadData(true);
     await takeSafetyCopy(files, Date.now(), queue);
+    return true;
+  }
+
+  async function isDue(): Promise<boolean> {
+    const copies = await listCopies(files);
+    return (
+      copies.length === 0 ||
+      copies.some(
+        ({ isChecked, takenAt }) =>
+          !isChecked || Math.abs(Date.now() - takenAt) >= DAY,
+      )
+    );
+  }
+
+  async function renew(): Promise<void> {
+    // One from before a migration or restore says nothing of the file as it is now.
+    await checkNewCopy(files);
+    if ((await isDue()) && (await take()) && !(await checkNewCopy(files)))
+      throw new DamageError();
   }
 
   function after(ms: number, work: () => Promise<void>): void {
@@ -55,19 +69,18 @@ export function createSafekeeping(
     timer = setTimeout(() => void attempt(work), ms);
   }
 
-  async function takeIfDue(): Promise<void> {
-    const last = await findSafetyCopy(files);
-    if (last && Math.abs(Date.now() - last.takenAt) < DAY) return;
+  async function renewIfDue(): Promise<void> {
+    if (!(await isDue())) return;
     const waitMs =
       Math.min(LONGEST_LULL_MS, (await queue(readMegabytes)) * LULL_MS_PER_MB) -
       SHORTEST_LULL_MS;
-    if (waitMs > 0) after(waitMs, take);
-    else await take();
+    if (waitMs > 0) after(waitMs, renew);
+    else await renew();
   }
 
   return {
-    whenStill: () => after(SHORTEST_LULL_MS, takeIfDue),
-    takeNow: () => attempt(take),
+    whenStill: () => after(SHORTEST_LULL_MS, renewIfDue),
+    takeNow: () => alone(take),
     alone,
     stop: () => clearTimeout(timer),
   };

@@ -18,7 +18,7 @@ import { Text } from '../../ui/Text';
 
 /** Each sets the present file aside, whole, and carries on with another. */
 export function WaysOut(): ReactNode {
-  const { findSafetyCopy, recover, restoreCopy, saveDamagedFile } =
+  const { findSafetyCopy, recover, recoverWith, mendFile, saveDamagedFile } =
     useActions();
   const work = useStoreState((state) => state.work);
   const found = useRead(findSafetyCopy);
@@ -45,9 +45,7 @@ export function WaysOut(): ReactNode {
         warning={`This carries on with the copy’s ${countTasksWords(copy.records.tasks.length)}.${mendedWords(copy)}`}
         action="Replace"
         onCancel={forget}
-        onConfirm={whileBusy(
-          async () => (await recover(null)) && restoreCopy(copy),
-        )}
+        onConfirm={whileBusy(() => recoverWith(copy.records))}
       />
     );
   }
@@ -71,9 +69,17 @@ export function WaysOut(): ReactNode {
           onPress={whileBusy(() => recover(found))}
         />
       ) : (
-        <Text tone="textSecondary" style={layout.centredText}>
-          There is no safety copy that can be used.
-        </Text>
+        <>
+          <Text tone="textSecondary" style={layout.centredText}>
+            There is no safety copy that can be used.
+          </Text>
+          <Button
+            label="Try to mend it"
+            kind="primary"
+            size="large"
+            onPress={whileBusy(mendFile)}
+          />
+        </>
       )}
       <Button label="Restore a copy" size="medium" onPress={choose} />
       {problem && <Problem>{problem}</Problem>}

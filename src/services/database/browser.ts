@@ -1,6 +1,11 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
 
-import { MAIN_FILE, SET_ASIDE_FILE, type DatabaseFiles } from '../../db/files';
+import {
+  MAIN_FILE,
+  SET_ASIDE_FILE,
+  withJournal,
+  type DatabaseFiles,
+} from '../../db/files';
 import type { Log } from '../log';
 import { createExpoSqlite } from './expoSqlite';
 import { forgetLabel, readFromPool, rememberLabel } from './pool';
@@ -68,8 +73,7 @@ export function createBrowserDatabaseFiles(log: Log): DatabaseFiles {
     async remove(name) {
       if (name === MAIN_FILE) forgetLabel();
       if (name !== SET_ASIDE_FILE)
-        for (const file of [name, `${name}-journal`])
-          await deleteDatabaseAsync(file);
+        for (const file of withJournal(name)) await deleteDatabaseAsync(file);
       else if (await read(name)) await (await root()).removeEntry(name);
     },
     has: async (name) => ((await read(name))?.size ?? 0) > 0,

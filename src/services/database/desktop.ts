@@ -8,7 +8,12 @@ import {
   stat,
 } from '@tauri-apps/plugin-fs';
 
-import { MAIN_FILE, SET_ASIDE_FILE, type DatabaseFiles } from '../../db/files';
+import {
+  MAIN_FILE,
+  SET_ASIDE_FILE,
+  withJournal,
+  type DatabaseFiles,
+} from '../../db/files';
 
 const baseDir = BaseDirectory.AppLocalData;
 
@@ -24,7 +29,7 @@ export const desktopDatabaseFiles: DatabaseFiles = {
   },
   backup: (from, to) => invoke('sql_backup', { from, to }),
   async remove(name) {
-    for (const file of [name, `${name}-journal`])
+    for (const file of withJournal(name))
       if (await exists(file, { baseDir })) await remove(file, { baseDir });
   },
   has: async (name) =>

@@ -1,14 +1,19 @@
 import { File } from 'expo-file-system';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
 
-import { MAIN_FILE, SET_ASIDE_FILE, type DatabaseFiles } from '../../db/files';
+import {
+  MAIN_FILE,
+  SET_ASIDE_FILE,
+  withJournal,
+  type DatabaseFiles,
+} from '../../db/files';
 import { createExpoSqlite } from './expoSqlite';
 
 const fileNamed = (name: string) =>
   new File(`file://${encodeURI(defaultDatabaseDirectory)}`, name);
 
 async function remove(name: string): Promise<void> {
-  for (const file of [name, `${name}-journal`].map(fileNamed))
+  for (const file of withJournal(name).map(fileNamed))
     if (file.exists) file.delete();
 }
 

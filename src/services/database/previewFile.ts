@@ -1,3 +1,4 @@
+import { createTurns } from '../../db/turns';
 import { EMPTY_WORKSPACE } from '../../domain/model/workspace';
 import type { Log } from '../log';
 import type { Preview } from '../types';
@@ -12,22 +13,18 @@ export function createPreviewFile(log: Log): Preview {
   const build = document.querySelector<HTMLScriptElement>('script[src]')?.src;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let mayExist = true;
-  let tail: Promise<unknown> = Promise.resolve();
+  const turns = createTurns();
 
-  function inTurn<Result>(
+  const inTurn = <Result>(
     work: (folder: FileSystemDirectoryHandle) => Promise<Result>,
-  ): Promise<Result | undefined> {
-    const result = tail
-      .then(() => navigator.storage.getDirectory())
-      .then(work)
-      .catch((error: Error) => {
+  ) =>
+    turns(async () => work(await navigator.storage.getDirectory())).catch(
+      (error: Error) => {
         if (error.name !== 'NotFoundError')
           log.error('using the preview', error);
         return undefined;
-      });
-    tail = result;
-    return result;
-  }
+      },
+    );
 
   return {
     read: () =>
@@ -59,7 +56,7 @@ export function createPreviewFile(log: Log): Preview {
       clearTimeout(timer);
       if (mayExist) void inTurn((folder) => folder.removeEntry(NAME));
       mayExist = false;
-      await tail;
+      await turns.idle();
     },
   };
 }

@@ -15,14 +15,14 @@ import { Refusal } from '../../domain/model/refusal';
 import { setToggle } from '../../domain/tasks/editing';
 import type { PickedFile } from '../../services/types';
 import { NO_DRAFTS } from '../drafts';
+import { explainFailure } from '../failures';
 import { confirmation, NO_TASK_REFERENCES, problem } from '../state';
+import { Stopped } from '../work';
 import type { ActionTools } from './tools';
 
 /** A copy that has passed every check, and waits for the user's Replace. */
 export interface CheckedCopy extends MendedCopy {
   tasksHere: number;
-  /** The safety copy of what it replaces, which is taken while the file is checked. */
-  safeguarded: Promise<void>;
 }
 
 export interface DataActions {
@@ -31,12 +31,8 @@ export interface DataActions {
   /** Null if the user cancels. Rejects with a `Refusal` that names what is wrong with the file. */
   chooseCopy(): Promise<CheckedCopy | null>;
   restoreCopy(copy: CheckedCopy): Promise<boolean>;
-  /** Ends the saving, checking or restoring under way, with nothing changed. */
-  stopWork(): void;
   deleteAllData(): Promise<boolean>;
 }
-
-class Stopped extends Refusal {}
 
 export function createDataActions({
   commit,
@@ -47,32 +43,9 @@ export function createDataActions({
   database,
   safekeeping,
   loadHistory,
+  showing,
 }: ActionTools): DataActions {
   const { log, databaseFiles: files } = services;
-  let isStopping = false;
-
-  /** Shows how far it has got. Each report lets the screen draw, and is a chance to stop. */
-  async function showing<Result>(
-    doing: string,
-    work: (report: Progress) => Promise<Result>,
-  ): Promise<Result> {
-    isStopping = false;
-    let shownAt = performance.now();
-    store.setState({ work: { doing, share: 0 } });
-    try {
-      return await work(async (share) => {
-        if (share === 1 || performance.now() - shownAt > 50) {
-          store.setState({ work: { doing, share } });
-          // The last report withdraws Cancel, since what follows cannot be stopped.
-          if (share < 1) await new Promise((resolve) => setTimeout(resolve));
-          shownAt = performance.now();
-        }
-        if (isStopping) throw new Stopped('Stopped. Nothing was changed.');
-      });
-    } finally {
-      store.setState({ work: null });
-    }
-  }
 
   async function replaceEverything(
     records: Change,
@@ -144,7 +117,6 @@ export function createDataActions({
         const picked = (file = await services.files.pick());
         if (!picked) return null;
         checkCopySize(picked.size);
-        const safeguarded = safekeeping.takeNow();
         const copy = await showing('Checking the copy', async (report) => {
           // Kept out of the first script, since it is seldom needed.
           const { readCopy } = await import('../../domain/copies/copyReader');
@@ -154,7 +126,6 @@ export function createDataActions({
         return {
           ...copy,
           tasksHere: isReady ? await queue(countTasks) : 0,
-          safeguarded,
         };
       } catch (error) {
         if (error instanceof Stopped) return null;
@@ -166,13 +137,14 @@ export function createDataActions({
       }
     },
 
-    restoreCopy: ({ records, safeguarded }) =>
+    restoreCopy: ({ records }) =>
       showing('Restoring the copy', async (report) => {
-        await safeguarded;
+        await safekeeping.takeNow();
         return replaceEverything(records, 'Your copy is restored.', report);
+      }).catch((error) => {
+        store.setState(problem(explainFailure(error, log)));
+        return false;
       }),
-
-    stopWork: () => void (isStopping = true),
 
     deleteAllData: () =>
       safekeeping.alone(erase).catch((error) => {

@@ -5,10 +5,11 @@ import type { DraftStore } from '../drafts';
 import type { Safekeeping } from '../safekeeping';
 import type { AppStore } from '../state';
 import type { SystemSync } from '../systemSync';
+import type { LongWork } from '../work';
 import type { Writer } from '../writer';
 
 /** What each group of actions is built from. */
-export interface ActionTools extends Writer {
+export interface ActionTools extends Writer, LongWork {
   store: AppStore;
   drafts: DraftStore;
   services: Services;
