@@ -147,6 +147,8 @@ const PHRASES = rows(`
   Dinner party friday at 8 | Dinner party @ 01-08 20:00
   Dentist a week on friday | Dentist @ 01-15 09:00
   Dentist on friday in 2 weeks | Dentist @ 01-22 09:00
+  Standup tomorrow 9.30 | Standup @ 01-07 09:30
+  Call at quarter to 12pm | Call @ 01-07 11:45
   Workshop 2-4pm tomorrow | Workshop @ 01-07 14:00
 `);
 
@@ -208,6 +210,23 @@ test.each(
   expect(stamp(reading(typed).due)).toBe(expected);
 });
 
+test.each(
+  list(`
+  Pay end of next month · Pay end of next week · Pay 3 days after Friday
+  Pay Friday after next · Call tomorrow after 5 · Call tomorrow 1430
+`),
+)('"%s" is only half understood, so it is not set', (typed) =>
+  expect(read(typed)).toBe('offered'),
+);
+
+test('a month on from the 31st ends with the shorter month', () => {
+  jest.setSystemTime(new Date(2027, 0, 31, 14));
+  expect(['Pay next month', 'Pay in 2 months'].map(read)).toEqual([
+    'Pay @ 02-28 09:00',
+    'Pay @ 03-31 09:00',
+  ]);
+});
+
 test('an ambiguous date follows the locale', () =>
   expect(stamp(reading('Meeting 3/4', false).due)).toBe('03-04 09:00'));
 
@@ -247,26 +266,31 @@ const fixture = (name) =>
     readFileSync(join(__dirname, `../fixtures/due/${name}.txt`), 'utf8'),
   ).filter(([text]) => !text.startsWith('#'));
 
-describe.each(['', 'fresh-', 'blind-'])('the %smodel-labelled texts', (batch) => {
-  test('at least 85% are set rightly, at most 2% wrongly, and few are missed', () => {
-    const results = fixture(`${batch}reminders`).map(([typed, label]) => {
-      const { outcome, due } = reading(typed);
-      if (outcome !== 'set') return outcome;
-      return stamp(due).startsWith(label) ? 'right' : 'wrong';
+describe.each(['', 'fresh-', 'blind-'])(
+  'the %smodel-labelled texts',
+  (batch) => {
+    test('at least 85% are set rightly, at most 2% wrongly, and few are missed', () => {
+      const results = fixture(`${batch}reminders`).map(([typed, label]) => {
+        const { outcome, due } = reading(typed);
+        if (outcome !== 'set') return outcome;
+        return stamp(due).startsWith(label) ? 'right' : 'wrong';
+      });
+      const share = (result) =>
+        results.filter((each) => each === result).length / results.length;
+      expect(share('right')).toBeGreaterThanOrEqual(0.85);
+      expect(share('wrong')).toBeLessThanOrEqual(0.02);
+      expect(share('nothing')).toBeLessThanOrEqual(0.03);
     });
-    const share = (result) =>
-      results.filter((each) => each === result).length / results.length;
-    expect(share('right')).toBeGreaterThanOrEqual(0.85);
-    expect(share('wrong')).toBeLessThanOrEqual(0.02);
-    expect(share('nothing')).toBeLessThanOrEqual(0.03);
-  });
 
-  test('at most 1 plain title in 200 is given a time', () => {
-    const titles = fixture(`${batch}plain-titles`);
-    const timed = titles.filter(([typed]) => reading(typed).outcome === 'set');
-    expect(timed.length / titles.length).toBeLessThanOrEqual(1 / 200);
-  });
-});
+    test('at most 1 plain title in 200 is given a time', () => {
+      const titles = fixture(`${batch}plain-titles`);
+      const timed = titles.filter(
+        ([typed]) => reading(typed).outcome === 'set',
+      );
+      expect(timed.length / titles.length).toBeLessThanOrEqual(1 / 200);
+    });
+  },
+);
 
 test('it never throws, never gives a past time and loses no word', () => {
   const samples = fixture('reminders').map(([typed]) => typed);

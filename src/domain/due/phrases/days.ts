@@ -22,6 +22,10 @@ function daysOf(
   if (/^to[nm]/.test(text) && !shift && new Date(now).getHours() < NIGHT_ENDS)
     return [dayStart(named, -1), named];
   const isCounted = start.tags().has('result/relativeDate');
+  // chrono-node counts a month from 31 January into March.
+  const date = start.get('day') ?? 0;
+  if (isCounted && /month/.test(text) && new Date(now).getDate() - date > 27)
+    return [dayStart(named, -date)];
   if (isCounted || /^(?:to|over)/.test(text)) return [dayStart(named, shift)];
 
   const numbers = [start.get('month') ?? 1, start.get('day') ?? 1];

@@ -15,6 +15,9 @@ const NEW_CLAUSE =
 /** "Black Friday", "John 3:16", "Learn Tomorrow Never Knows". The bar marks the mention's end. */
 const NAME =
   / [A-Z]\w+(?: (?:in \d+ )?[A-Z][a-z]+\|| \d:\d\d\||\|[A-Z][a-z]+$)/;
+/** More of the time than is understood: "end of next month", "tomorrow after 5", "5pm EST". */
+const MORE_TIME =
+  /(?:(?:end|start|beginning|middle) of|days after) \||\|(?:\d{1,4}$|after (?:next|\d)|(?:[ecmp][sd]?t|gmt|utc|bst)\b)/;
 
 /** The one step that decides whether a mention is the reminder's time, by its place in the sentence. Null means that it is no time at all. */
 export function isSure(
@@ -37,12 +40,14 @@ export function isSure(
   const isExact = kind === 'clock' && !EVERYDAY.test(text);
   const isMarked = /^for/.test(lead) ? isAsked || isPaired || isExact : !!lead;
   const isName = NAME.test(`${typed}|${words[to]?.typed ?? ''}`);
+  const isPartial = MORE_TIME.test(`${before} ${lead}|${after}`);
 
   if (start.tags().has('result/relativeDate')) {
     if (!COUNTS_AHEAD.test(text) && !(opens && isMarked)) return null;
     // "Run 5k in 30 minutes".
     const isPace = /^(?:run|walk|swim|row|cycle|write|read|do) \d/.test(before);
-    return !isPace && !isName && !/few|an day|\|of /.test(`${text}|${after}`);
+    const isVague = /few|an day|\|of /.test(`${text}|${after}`);
+    return !(isPace || isName || isPartial || isVague);
   }
   // A month alone may be a name, and "1/2" an amount.
   if (kind === 'day' && !start.isCertain('day') && !start.isCertain('weekday'))
@@ -59,8 +64,8 @@ export function isSure(
       /^(?:set|cap) /.test(before) || !/at (?!\d{3}$)/.test(lead + text);
     if (kind === 'clock') return lead ? isAsked || !isLevel : null;
   }
-  // More of the time than is understood, or a day in a clause of its own: "what broke on Tuesday".
-  if (/^(?:\d\d?$|(?:[ecmp][sd]?t|gmt|utc|bst)\b)/.test(after)) return false;
+  if (isPartial) return false;
+  // A day in a clause of its own: "what broke on Tuesday".
   if (isMarked) return !/\bwh(?:at|o) \w+ on $/.test(`${before} ${lead}`);
 
   if (lead || /['’]s$/.test(typed) || (isName && !isPaired)) return false;

@@ -49,7 +49,8 @@ export function readTimes(
   if (isNight && (isExact ? hour : am) < NIGHT_ENDS) return next(am + 24);
   // Our own parsers leave "am" and "pm" to be read here.
   const said = !clock.start.isCertain('meridiem') && /[ap]m/.exec(clock.text);
-  if (isExact) return next(said ? (said[0] === 'am' ? am : pm) : hour);
+  const isAm = said && (said[0] === 'am') !== clock.text.includes('to 12');
+  if (isExact) return next(said ? (isAm ? am : pm) : hour);
   if (partHour !== null) return next(partHour < 12 && hour < 12 ? am : pm);
 
   const [[morning = Infinity], [afternoon = Infinity]] = [next(am), next(pm)];
