@@ -122,6 +122,9 @@ test('a real notification has buttons, outlives the page, and acts once', async 
     .poll(shown)
     .toEqual([['Ready for this?', 'Take meds', 'Done', 'In 15 min']]);
 
+  const waiting = drive(await context.newPage());
+  await waiting.timer.page().goto(site.url);
+  await waiting.isOn('The app is open in another tab');
   await worker.evaluate(async () => {
     const [notification] = await self.registration.getNotifications();
     await Promise.all(
@@ -131,6 +134,47 @@ test('a real notification has buttons, outlives the page, and acts once', async 
   await expect(page.getByText('Finished “Take meds”')).toBeVisible();
   await expect(app.button('Running: Draft report'), site.url).toBeVisible();
   await expect.poll(shown).toEqual([]);
+
+  await app.press('Undo');
+  await expect(app.button('Edit Take meds')).toBeVisible();
+  await waiting.press('Move it here');
+  await waiting.switchTo('Call');
+  await waiting.tab('Backlog');
+  await expect(waiting.button('Edit Take meds')).toBeVisible();
+});
+
+test('with no page open, a click only opens the app, and a button answers', async ({
+  site,
+  page,
+  context,
+}) => {
+  const app = drive(page);
+  await app.switchTo('Call');
+  await page.evaluate(() => {
+    const { now } = Date;
+    Date.now = () => now() + 61_000;
+  });
+  const shown = () =>
+    context.serviceWorkers()[0].evaluate(async () => {
+      const [notification] = await self.registration.getNotifications();
+      return notification && [notification.tag, notification.data];
+    });
+  await expect.poll(shown).toBeDefined();
+  const [reminder, click] = await shown();
+
+  for (const [answer, parked] of [
+    [click, 'Draft report'],
+    ['accept', 'Call'],
+  ]) {
+    await page.goto('about:blank');
+    await page.goto(
+      `${site.url}/#${new URLSearchParams({ reminder, answer })}`,
+    );
+    await expect(app.button(`Edit ${parked}`)).toBeVisible();
+    await app.press('Pause');
+    await app.press('Continue');
+    await expect(app.heading(parked)).toHaveCount(0);
+  }
 });
 
 test('persistence is asked for after the first task, and a refusal is told', async ({

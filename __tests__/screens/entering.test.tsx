@@ -47,6 +47,15 @@ test('the Switch sheet shows the chip and saves the reminder, but starts with ev
   expect(heading('Bins at 6')).toBeOnTheScreen();
 });
 
+test('a time given to the current task is promised only for once it is parked', async () => {
+  await saveForLater('Draft report at 5');
+  expect(shows(/set for Today 17.00 if you switch away/)).toBe(true);
+  await switchTo('Call');
+  expect([...device.reminders.pending.values()]).toContainEqual(
+    expect.objectContaining({ body: 'Draft report', fireAt: at('06T17:00') }),
+  );
+});
+
 test('no field makes a twin of a running, parked or backlog task', async () => {
   await switchTo('Call');
   await saveForLater('Taxes');

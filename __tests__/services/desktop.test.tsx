@@ -150,17 +150,17 @@ test.each([
     await switchTo('Call');
     await pass(device, MINUTE);
     await andSettle(() => shell.emit('heartbeat'));
-    const [{ notice }] = shell.argsOf('show_notice');
-    expect(notice.buttons).toEqual([
+    const [{ reminder }] = shell.argsOf('show_reminder');
+    expect(reminder.buttons).toEqual([
       ['accept', 'Go back'],
       ['later', 'Later'],
     ]);
 
-    await andSettle(() => shell.emit('notice-answer', [notice.id, answer]));
+    await andSettle(() => shell.emit('reminder-answer', [reminder.id, answer]));
     expect(device.state().workspace.current.title).toBe(title);
     expect(shell.argsOf('show_window')).toEqual(shown);
-    expect(shell.argsOf('close_notice')).toEqual(
-      answer === 'open' ? [] : [{ id: notice.id }],
+    expect(shell.argsOf('close_reminder')).toEqual(
+      answer === 'open' ? [] : [{ id: reminder.id }],
     );
   },
 );

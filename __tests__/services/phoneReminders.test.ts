@@ -117,6 +117,25 @@ describe.each(['ios', 'android'])('on %s', (os) => {
   });
 });
 
+test('Done on a killed iPhone counts from the press, and waits for a write that works', async () => {
+  phone = await launchedPhone('ios');
+  await phone.add('Pills', { inMs: MINUTE });
+  phone.kill();
+  await phone.wait(2 * MINUTE);
+  await phone.press('Pills', 'Done');
+  const pressedAt = Date.now();
+  await phone.wait(24 * HOUR);
+  phone.faults.failAll = true;
+  await phone.launch();
+  expect(phone.task('Pills').status).toBe('backlog');
+  phone.faults.failAll = false;
+  await phone.relaunch();
+  expect([phone.task('Pills').completedAt, system.journal]).toEqual([
+    pressedAt,
+    {},
+  ]);
+});
+
 describe('on Android', () => {
   beforeEach(async () => {
     phone = await launchedPhone('android');
@@ -129,6 +148,7 @@ describe('on Android', () => {
       'undetermined',
       undefined,
     ]);
+    expect(phone.runtime.services.log.lines().join()).not.toContain('activity');
     await phone.act('start', 'Call');
     expect([phone.state().permission, ongoing().title]).toEqual([
       'granted',

@@ -198,3 +198,14 @@ describe('due reminders', () => {
     expect(device.reminders.timesAsked).toBe(0);
   });
 });
+
+test('a copy from a device whose clock is fast does not silence the next nudge', async () => {
+  const device = await launchedDevice();
+  await device.act('start', 'Draft report');
+  await device.act('start', 'Call');
+  await device.act('saveCopy');
+  device.offerFile(device.savedFile.replaceAll('T14:00', 'T14:08'));
+  await device.act('restoreCopy', await device.act('chooseCopy'));
+  await device.act('start', 'Doorbell');
+  expect(device.pendingBodies()).toEqual(['Call']);
+});

@@ -55,7 +55,11 @@ export const system = {
 
     if (!isAndroid || (!action && request.content.autoDismiss !== false))
       system.shown.delete(request.identifier);
-    if (!isAndroid) system.journal[request.identifier] = actionIdentifier;
+    if (!isAndroid)
+      system.journal[request.identifier] = [
+        actionIdentifier,
+        String(Date.now()),
+      ];
 
     const isRunning = system.listeners.size > 0;
     // With scenes, iOS runs no JavaScript for a button that stays out of the app.

@@ -17,10 +17,10 @@ export function createMemoryReminders() {
     sent: [],
 
     fire(id) {
-      const notice = system.pending.get(id);
+      const reminder = system.pending.get(id);
       system.pending.delete(id);
-      system.shown.set(id, notice);
-      system.sent.push(notice);
+      system.shown.set(id, reminder);
+      system.sent.push(reminder);
     },
 
     fireDue() {
@@ -35,9 +35,9 @@ export function createMemoryReminders() {
 
     ...schedulers(
       async () => system.permission,
-      async (notice) => {
+      async (reminder) => {
         if (system.isBroken) throw new Error('could not schedule');
-        system.pending.set(notice.id, notice);
+        system.pending.set(reminder.id, reminder);
       },
     ),
 

@@ -108,8 +108,8 @@ export async function perform(device, [name, ...args]) {
     device.reminders.permission = args[0];
     globalThis.setAppState('active');
   } else if (name === 'answer') {
-    const notice = pick(device.reminders.sent);
-    if (notice) await device.reminders.answer(notice.id, args[1]);
+    const reminder = pick(device.reminders.sent);
+    if (reminder) await device.reminders.answer(reminder.id, args[1]);
   } else if (typeof args[0] === 'number') {
     await device.act(name, pick(device.rows('tasks'))?.id, ...args.slice(1));
   } else {

@@ -2,7 +2,7 @@
 #![cfg_attr(not(debug_assertions), windows_subsystem = "windows")]
 
 mod database;
-mod notices;
+mod reminders;
 mod tray;
 mod windows;
 
@@ -41,7 +41,7 @@ fn main() {
         .plugin(tauri_plugin_fs::init())
         .plugin(tauri_plugin_global_shortcut::Builder::new().build())
         .manage(database::Databases::default())
-        .manage(notices::Shown::default())
+        .manage(reminders::Shown::default())
         .setup(|app| {
             tray::create(app.handle())?;
             windows::on_launch(app.handle(), env::args_os().any(|arg| arg == AT_LOGIN))?;
@@ -58,8 +58,8 @@ fn main() {
             database::sql_query,
             tray::set_tray_title,
             tray::set_tray_menu,
-            notices::show_notice,
-            notices::close_notice,
+            reminders::show_reminder,
+            reminders::close_reminder,
             windows::show_window,
             windows::hide_window,
             quit,

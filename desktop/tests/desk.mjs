@@ -121,7 +121,7 @@ export function choose(label) {
   });
 }
 
-export const noticesShowing = () =>
+export const remindersShowing = () =>
   Number(run('dunstctl', 'count', 'displayed'));
 
 export const activeWindow = () =>

@@ -12,7 +12,7 @@ const {
   isShowing,
   MAIN_WINDOW,
   menu,
-  noticesShowing,
+  remindersShowing,
   POPOVER,
   query,
   run,
@@ -85,7 +85,7 @@ test('the shortcut switches, and the nudge comes with every window hidden', asyn
   run('xdotool', 'key', 'ctrl+alt+s');
   await desk.typeInto(POPOVER, 'Call');
   const [{ at }] = query('SELECT at FROM switches');
-  await until(noticesShowing, 90);
+  await until(remindersShowing, 90);
   assert.ok(Date.now() - at >= 60_000);
   assert.equal(isShowing(MAIN_WINDOW), false);
   await until(() => menu()[0] === `Go back to “${FIRST}”`);
@@ -94,11 +94,12 @@ test('the shortcut switches, and the nudge comes with every window hidden', asyn
 test("the notification's Go back resumes", async () => {
   run('dunstctl', 'context');
   await until(() => statuses() === 'active,parked');
-  const [[notice]] = await until(
-    () => noticesShowing() === 0 && JSON.parse(run('dunstctl', 'history')).data,
+  const [[reminder]] = await until(
+    () =>
+      remindersShowing() === 0 && JSON.parse(run('dunstctl', 'history')).data,
   );
-  assert.equal(notice.summary.data, 'Go back to this?');
-  assert.equal(notice.body.data, 'R&amp;D &lt;b&gt;notes&lt;/b&gt; to_do');
+  assert.equal(reminder.summary.data, 'Go back to this?');
+  assert.equal(reminder.body.data, 'R&amp;D &lt;b&gt;notes&lt;/b&gt; to_do');
 });
 
 test('Resume and Done work from the menu', async () => {

@@ -108,7 +108,7 @@ test('a launch at login shows no window, and still reminds', async () => {
     0,
     null,
   ]);
-  await until(desk.noticesShowing, 90);
+  await until(desk.remindersShowing, 90);
   assert.equal(windowsShown(), 0);
 });
 

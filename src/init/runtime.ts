@@ -7,7 +7,7 @@ import { createBacklogActions } from '../store/actions/backlog';
 import { createClosingActions } from '../store/actions/closing';
 import { createDataActions } from '../store/actions/data';
 import { createFixActions } from '../store/actions/fixes';
-import { createHistoryActions } from '../store/actions/history';
+import { createStatsActions } from '../store/actions/stats';
 import { createIncomingActions } from '../store/actions/incoming';
 import { createRecoveryActions } from '../store/actions/recovery';
 import { createTimerActions } from '../store/actions/timer';
@@ -95,7 +95,7 @@ export function startRuntime(services: Services): Runtime {
     ...createBacklogActions(tools),
     ...createDataActions(tools),
     ...createFixActions(tools),
-    ...createHistoryActions(tools),
+    ...createStatsActions(tools),
     ...createRecoveryActions(tools),
     stopWork: tools.stopWork,
     askPermission: sync.askPermission,

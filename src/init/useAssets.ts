@@ -1,10 +1,8 @@
 import { useFonts } from 'expo-font';
-import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { hide } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { FONT_FILES } from '../theme/typography';
-
-void preventAutoHideAsync();
 
 /** Whether the screens can be drawn. A phone keeps its splash up until the fonts and data are in. */
 export function useAssets(isOpening: boolean): boolean {

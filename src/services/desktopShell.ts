@@ -9,7 +9,7 @@ type WindowLabel = 'main' | 'popover';
 interface Events {
   heartbeat: null;
   'menu-row': string;
-  'notice-answer': [reminderId: string, answer: Answer];
+  'reminder-answer': [reminderId: string, answer: Answer];
 }
 
 export function on<Name extends keyof Events>(

@@ -28,6 +28,8 @@ export interface Preview {
 }
 
 export interface LiveActivity {
+  /** Where it needs the permission to notify, and is dropped without a word until it has that. */
+  isAllowed?(): Promise<boolean>;
   /** Takes over an activity that outlived the last run, so there is never a second. */
   start(state: LiveActivityState): Promise<void>;
   update(state: LiveActivityState): Promise<void>;

@@ -23,6 +23,7 @@ export function createActivitySync(
     if (!activity || content === shown) return;
     try {
       if (!state) await activity.end();
+      else if ((await activity.isAllowed?.()) === false) return;
       else if (shown) await activity.update(state);
       else await activity.start(state);
       shown = content;

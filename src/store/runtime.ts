@@ -3,7 +3,7 @@ import type { BacklogActions } from './actions/backlog';
 import type { ClosingActions } from './actions/closing';
 import type { DataActions } from './actions/data';
 import type { FixActions } from './actions/fixes';
-import type { HistoryActions } from './actions/history';
+import type { StatsActions } from './actions/stats';
 import type { RecoveryActions } from './actions/recovery';
 import type { TimerActions } from './actions/timer';
 import type { DraftStore } from './drafts';
@@ -17,7 +17,7 @@ export type Actions = TimerActions &
   DataActions &
   FixActions &
   RecoveryActions &
-  HistoryActions &
+  StatsActions &
   Pick<LongWork, 'stopWork'> &
   Pick<SystemSync, 'askPermission'>;
 

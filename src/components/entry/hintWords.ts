@@ -2,7 +2,12 @@ import type { DueChoice } from '../../domain/due/dueTimes';
 import type { Instant } from '../../domain/model/records';
 import type { Workspace } from '../../domain/model/workspace';
 import { canSave } from '../../domain/tasks/editing';
-import { placeWords, planSaving, type Saving } from '../../domain/tasks/saving';
+import {
+  heldWords,
+  placeWords,
+  planSaving,
+  type Saving,
+} from '../../domain/tasks/saving';
 import {
   findNearTwin,
   findToPickUp,
@@ -36,7 +41,7 @@ export function startHint(
 
 export function twinWords({ outcome, task }: Saving): string | null {
   if (outcome === 'new') return null;
-  return `Already ${placeWords(task)}${outcome === 'timed' ? ', so that one gets this time' : ''}`;
+  return `Already ${placeWords(task)}${outcome === 'timed' ? `, so that one gets this time${heldWords(task)}` : ''}`;
 }
 
 /** The same for saving it for later. */

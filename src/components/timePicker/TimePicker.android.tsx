@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { atTimeOfDay } from '../../domain/time/calendar';
-import { uses24HourClock } from '../../services/clock/habit';
+import { uses24HourClock } from '../../services/clock/hourCycle';
 import type { TimePickerProps } from './TimePicker.types';
 
 /** Whether it shows a time in the page, which then stands as the choice. */

@@ -6,7 +6,7 @@ import { findBrokenRule } from './copyRules';
 import { listSchemas, outlineSchema, type Schema } from './copySchema';
 import { describePlace } from './faultWords';
 import { upgradeFormat1 } from './format1';
-import { mendSessions, type MendedCopy } from './mending';
+import { mendSessions, withNothingAhead, type MendedCopy } from './mending';
 import { inBatches, type Progress } from './progress';
 import { COPY_FORMAT, withTimerStopped } from './savedCopy';
 
@@ -93,5 +93,6 @@ export async function readCopy(
   );
   const fault = findBrokenRule(records);
   if (fault) throw damaged(fault);
-  return mendSessions(withTimerStopped(records, latestInstant(records)), now);
+  const stopped = withTimerStopped(records, latestInstant(records));
+  return mendSessions(withNothingAhead(stopped, now), now);
 }

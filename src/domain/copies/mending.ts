@@ -12,6 +12,36 @@ export interface MendedCopy {
   mended: number;
 }
 
+const STAMPS = {
+  tasks: ['createdAt', 'completedAt', 'parkedAt', 'keptAt', 'letGoAt'],
+  sessions: ['keptAt'],
+  switches: ['at', 'returnedAt'],
+} as const;
+
+function upTo<Stamp extends string, Row extends Record<Stamp, Instant | null>>(
+  now: Instant,
+  rows: Row[],
+  stamps: readonly Stamp[],
+): Row[] {
+  return rows.map((row) =>
+    stamps.reduce(
+      (kept, name) =>
+        (row[name] ?? 0) > now ? { ...kept, [name]: now } : kept,
+      row,
+    ),
+  );
+}
+
+/** A switch in the future would stand in front of every new one, and other times there would pass for a clock set back. */
+export function withNothingAhead(records: Records, now: Instant): Records {
+  return {
+    ...records,
+    tasks: upTo(now, records.tasks, STAMPS.tasks),
+    sessions: upTo(now, records.sessions, STAMPS.sessions),
+    switches: upTo(now, records.switches, STAMPS.switches),
+  };
+}
+
 /** Shortens sessions that overlap or run a little past now, so that no time counts twice. */
 export function mendSessions(records: Records, now: Instant): MendedCopy {
   const shortened: Session[] = [];

@@ -1,4 +1,4 @@
-import { isCurrent, type Task } from '../model/records';
+import { isCurrent, type Instant, type Task } from '../model/records';
 import type { Rule } from '../model/rule';
 import { findTask } from '../model/workspace';
 import { dismissNudgeFor } from '../reminders/reminders';
@@ -7,7 +7,11 @@ import { asParked } from './waiting';
 
 export type Closing = 'done' | 'deleted' | 'letGo';
 
-export function closeTask(taskId: string, closing: Closing): Rule {
+export function closeTask(
+  taskId: string,
+  closing: Closing,
+  pressedAt: Instant = Infinity,
+): Rule {
   return (workspace, { now }) => {
     const open = findTask(workspace, taskId);
     if (!open || (closing === 'letGo' && open.status !== 'parked')) return null;
@@ -19,7 +23,7 @@ export function closeTask(taskId: string, closing: Closing): Rule {
       closing,
       now,
     );
-    const completedAt = closing === 'done' ? now : null;
+    const completedAt = closing === 'done' ? Math.min(pressedAt, now) : null;
     return {
       tasks: [
         { ...task, status: closing, completedAt, dueNotificationId: null },

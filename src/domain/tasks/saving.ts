@@ -69,6 +69,10 @@ export function placeWords(task: Task): string {
   return task.status === 'parked' ? 'parked' : 'in your backlog';
 }
 
+/** The current task has no reminder, so a time given to it waits. */
+export const heldWords = (task: Task): string =>
+  isCurrent(task) ? ' if you switch away' : '';
+
 /** Takes back a saving: what it added is deleted, and what it gave a time loses it. */
 export function undoSaving(savings: Saving[]): Rule {
   return (workspace) => {

@@ -45,7 +45,7 @@ export function SettingsScreen(): ReactNode {
             <ToggleRow
               toggle="liveActivityOn"
               label="Live activity"
-              detail="The timer, outside the app"
+              detail={`The timer, ${liveActivity.isAllowed ? 'in a notification, once those are allowed' : 'outside the app'}`}
             />
           )}
           {openAtLogin && <OpenAtLogin setting={openAtLogin} />}

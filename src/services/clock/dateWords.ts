@@ -1,6 +1,6 @@
 import type { Instant } from '../../domain/model/records';
 import { calendarDaysBetween, localReading } from '../../domain/time/calendar';
-import { uses24HourClock } from './habit';
+import { uses24HourClock } from './hourCycle';
 
 const formats = new Map<string, Intl.DateTimeFormat>();
 

@@ -13,9 +13,6 @@ async function show({
   startedAtEpoch,
   accumulatedMs,
 }: LiveActivityState): Promise<void> {
-  // Android would drop it without a word, and it would not be tried again once allowed.
-  if (!(await Notifications.getPermissionsAsync()).granted)
-    throw new Error('Notifications are not allowed.');
   await Notifications.setNotificationChannelAsync(ID, {
     name: 'Current task',
     importance: Notifications.AndroidImportance.LOW,
@@ -40,6 +37,7 @@ async function show({
 
 /** Android's live activity. Its one id makes each showing replace the last. */
 export const ongoingNotification: LiveActivity = {
+  isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
   start: show,
   update: show,
   end: () => Notifications.dismissNotificationAsync(ID),

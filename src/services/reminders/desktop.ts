@@ -9,27 +9,27 @@ import type { Answer, Reminders } from './types';
 export function createDesktopReminders(basics: Basics): Reminders {
   const awaitingAnswer = new Map<string, (answer: Answer) => void>();
 
-  on('notice-answer', ([id, answer]) => {
+  on('reminder-answer', ([id, answer]) => {
     awaitingAnswer.get(id)?.(answer);
     if (answer === 'open') void showWindow('main');
   });
 
   const reminders = createInProcessReminders(
     basics,
-    async (notice, answer) => {
-      const { id, title, kind } = notice;
+    async (reminder, answer) => {
+      const { id, title, kind } = reminder;
       awaitingAnswer.set(id, answer);
-      await invoke('show_notice', {
-        notice: {
+      await invoke('show_reminder', {
+        reminder: {
           id,
           title,
-          body: bodyWithNote(notice),
+          body: bodyWithNote(reminder),
           buttons: Object.entries(REMINDER_WORDS[kind].answers),
         },
       });
       return () => {
         awaitingAnswer.delete(id);
-        void invoke('close_notice', { id });
+        void invoke('close_reminder', { id });
       };
     },
     // Desktop systems ask, or silence an app, without telling it.

@@ -54,14 +54,20 @@ async function permissionStatus(): Promise<Permission> {
 function onAnswer(listener: AnswerListener, log: Log): () => void {
   const journal = answerJournal();
 
-  async function report(id: string, action: string): Promise<void> {
+  async function report(
+    id: string,
+    action: string,
+    pressedAt?: number,
+  ): Promise<void> {
     if (!reminderKind(id)) return;
-    // Android's action buttons leave their notification showing.
-    await Promise.allSettled([
-      Notifications.dismissNotificationAsync(id),
-      listener(id, answerOf(action)),
+    const [isStored] = await Promise.all([
+      listener(id, answerOf(action), pressedAt),
+      // Android's action buttons leave their notification showing.
+      Notifications.dismissNotificationAsync(id).catch(
+        log.caught('dismissing a reminder'),
+      ),
     ]);
-    journal?.forget(id);
+    if (isStored) journal?.forget(id);
   }
 
   function hear({
@@ -76,8 +82,8 @@ function onAnswer(listener: AnswerListener, log: Log): () => void {
   const subscription =
     Notifications.addNotificationResponseReceivedListener(hear);
   listenWhileClosed(hear).catch(log.caught('listening while closed'));
-  for (const [id, action] of Object.entries(journal?.read() ?? {}))
-    void report(id, action);
+  for (const [id, [action, pressedAt]] of Object.entries(journal?.read() ?? {}))
+    void report(id, action, Number(pressedAt));
   const launching = Notifications.getLastNotificationResponse();
   if (launching) void hear(launching);
   return () => subscription.remove();

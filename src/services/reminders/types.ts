@@ -5,10 +5,12 @@ export type Permission = 'granted' | 'denied' | 'undetermined';
 /** `accept` is Go back or Start now, and `open` is a tap on the notification itself. */
 export type Answer = 'accept' | 'later' | 'done' | 'snooze' | 'open';
 
+/** Gives false if the answer could not be stored. `pressedAt` is for one given while the app was closed. */
 export type AnswerListener = (
   reminderId: string,
   answer: Answer,
-) => Promise<void>;
+  pressedAt?: Instant,
+) => Promise<boolean>;
 
 export interface Reminders {
   /** Each replaces any reminder with the same id, and gives null without permission. */

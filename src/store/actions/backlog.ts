@@ -6,6 +6,7 @@ import {
   type TaskEdit,
 } from '../../domain/tasks/editing';
 import {
+  heldWords,
   placeWords,
   planSaving,
   undoSaving,
@@ -42,7 +43,7 @@ function savedWords({ outcome, task }: Saving): string {
   const time = task.dueAt !== null && formatDayAndTime(task.dueAt, Date.now());
   if (outcome === 'new')
     return `Saved to your backlog, ${time ? `for ${time}` : 'with no reminder'}.`;
-  return `“${task.title}” is already ${placeWords(task)}${outcome === 'timed' ? `, and is now set for ${time}` : ''}.`;
+  return `“${task.title}” is already ${placeWords(task)}${outcome === 'timed' ? `, and is now set for ${time}${heldWords(task)}` : ''}.`;
 }
 
 export function createBacklogActions({

@@ -1,4 +1,4 @@
-import type { Task } from '../../domain/model/records';
+import type { Instant, Task } from '../../domain/model/records';
 import { findTask } from '../../domain/model/workspace';
 import {
   closeTask,
@@ -12,7 +12,8 @@ import { confirmation, offerUndo, withoutFixUndo } from '../state';
 import type { ActionTools } from './tools';
 
 export interface ClosingActions {
-  finish(taskId: string): Promise<boolean>;
+  /** `at` is for a Done that was pressed while the app was closed. */
+  finish(taskId: string, at?: Instant): Promise<boolean>;
   remove(taskId: string): Promise<boolean>;
   letGo(taskId: string): Promise<boolean>;
   reopen(taskId: string): Promise<boolean>;
@@ -36,9 +37,13 @@ export function createClosingActions({
   confirmByTouch,
   loadHistory,
 }: ActionTools): ClosingActions {
-  function close(taskId: string, closing: Closing): Promise<boolean> {
+  function close(
+    taskId: string,
+    closing: Closing,
+    at?: Instant,
+  ): Promise<boolean> {
     return commit(
-      closeTask(taskId, closing),
+      closeTask(taskId, closing, at),
       ({ tasks: [task] = [] }, before) => {
         const status = findTask(before, taskId)?.status;
         if (!task || !status) return {};
@@ -70,7 +75,7 @@ export function createClosingActions({
   }
 
   return {
-    finish: (taskId) => close(taskId, 'done'),
+    finish: (taskId, at) => close(taskId, 'done', at),
     remove: (taskId) => close(taskId, 'deleted'),
     letGo: (taskId) => close(taskId, 'letGo'),
 

@@ -1,16 +1,17 @@
+import { createTurns } from '../../db/turns';
 import {
   openDueReminders,
   openNudge,
   reminderKind,
 } from '../../domain/reminders/reminders';
 import { followLink } from '../../domain/timer/liveActivity';
-import type { Answer } from '../../services/reminders/types';
+import type { AnswerListener } from '../../services/reminders/types';
 import type { Actions } from '../runtime';
 import type { ActionTools } from './tools';
 
 /** What reaches the app from notifications and links. Anything stale only opens a tab. */
 export interface IncomingActions {
-  answerReminder(reminderId: string, answer: Answer): Promise<void>;
+  answerReminder: AnswerListener;
   openLink(link: string): Promise<void>;
 }
 
@@ -18,25 +19,16 @@ export function createIncomingActions(
   { store, commit, finishWrites, sync }: ActionTools,
   actions: Actions,
 ): IncomingActions {
-  async function answerNudge(
-    reminderId: string,
-    answer: Answer,
-  ): Promise<void> {
+  const answerNudge: AnswerListener = async (reminderId, answer) => {
     if (answer !== 'later') store.setState({ destination: 'Focus' });
     const nudge = openNudge(store.getState().workspace);
-    if (nudge?.id !== reminderId) return;
-    if (answer === 'accept') await actions.pickUp(nudge.task.id);
-    if (answer === 'later') await actions.dismissNudge();
-  }
-
-  const dueAnswers = {
-    accept: actions.pickUp,
-    done: actions.finish,
-    snooze: actions.snoozeDue,
-    later: actions.dismissDue,
+    if (nudge?.id !== reminderId || answer === 'open') return true;
+    return answer === 'accept'
+      ? actions.pickUp(nudge.task.id)
+      : actions.dismissNudge();
   };
 
-  async function answerDue(reminderId: string, answer: Answer): Promise<void> {
+  const answerDue: AnswerListener = async (reminderId, answer, pressedAt) => {
     const task = openDueReminders(store.getState().workspace).find(
       ({ id }) => id === reminderId,
     )?.task;
@@ -47,24 +39,34 @@ export function createIncomingActions(
         destination: task?.status === 'parked' ? 'Focus' : 'Backlog',
         highlighted: task ? { taskId: task.id } : null,
       });
-    else if (task) await dueAnswers[answer](task.id);
-  }
+    if (!task || answer === 'open') return true;
+    return {
+      accept: actions.pickUp,
+      done: (id: string) => actions.finish(id, pressedAt),
+      snooze: actions.snoozeDue,
+      later: actions.dismissDue,
+    }[answer](task.id);
+  };
 
-  let answering = Promise.resolve();
+  // One at a time, so that an answer heard twice finds its reminder gone.
+  const inTurn = createTurns();
 
   return {
-    // One at a time, so that an answer heard twice finds its reminder gone.
-    answerReminder: (reminderId, answer) =>
-      (answering = answering.then(async () => {
+    async answerReminder(reminderId, answer, pressedAt) {
+      // The tab that has the data hears it too.
+      if (store.getState().phase.name === 'elsewhere') return false;
+      return inTurn(async () => {
         // An answer can launch the app, so wait for the database.
         await finishWrites();
-        await (reminderKind(reminderId) === 'return' ? answerNudge : answerDue)(
-          reminderId,
-          answer,
-        );
+        if (store.getState().phase.name !== 'ready') return false;
+        const act =
+          reminderKind(reminderId) === 'return' ? answerNudge : answerDue;
+        const isStored = await act(reminderId, answer, pressedAt);
         // A background task ends with this promise, and "In 15 min" must be scheduled by then.
         await sync.run('upkeep');
-      })),
+        return isStored;
+      });
+    },
 
     async openLink(link) {
       store.setState({ destination: 'Focus' });

@@ -4,7 +4,7 @@ import type { Instant, Session, Task } from '../../domain/model/records';
 import type { DayEntry, Period, Stats } from '../../domain/stats/stats';
 import type { ActionTools } from './tools';
 
-export interface HistoryActions {
+export interface StatsActions {
   readStats(period: Period): Promise<Stats>;
   readDay(day: Instant): Promise<DayEntry[]>;
   /** Null for a task that is deleted or unknown. */
@@ -13,7 +13,7 @@ export interface HistoryActions {
   ): Promise<{ task: Task; sessions: Session[] } | null>;
 }
 
-export function createHistoryActions({ queue }: ActionTools): HistoryActions {
+export function createStatsActions({ queue }: ActionTools): StatsActions {
   return {
     readStats: (period) => queue((sql) => readStats(sql, period, Date.now())),
     readDay: (day) => queue((sql) => readDay(sql, day, Date.now())),

@@ -8,7 +8,7 @@ use tauri::{AppHandle, Emitter, Manager};
 pub use platform::Shown;
 
 #[derive(Deserialize)]
-pub struct Notice {
+pub struct Reminder {
     id: String,
     title: String,
     body: String,
@@ -17,26 +17,26 @@ pub struct Notice {
 }
 
 #[tauri::command]
-pub async fn show_notice(app: AppHandle, notice: Notice) -> Result<(), String> {
+pub async fn show_reminder(app: AppHandle, reminder: Reminder) -> Result<(), String> {
     let mut notification = Notification::new();
     notification
         .appname(&app.package_info().name)
-        .summary(&notice.title)
-        .body(&notice.body);
-    for (answer, label) in &notice.buttons {
+        .summary(&reminder.title)
+        .body(&reminder.body);
+    for (answer, label) in &reminder.buttons {
         notification.action(answer, label);
     }
-    platform::show(app, notice, notification)
+    platform::show(app, reminder, notification)
         .await
         .map_err(|error| error.to_string())
 }
 
 #[tauri::command]
-pub async fn close_notice(app: AppHandle, id: String) {
+pub async fn close_reminder(app: AppHandle, id: String) {
     app.state::<Shown>().close(&id).await;
 }
 
-/// Gives a function that tells the page how a notice was answered.
+/// Gives a function that tells the page how a reminder was answered.
 fn reporter(app: AppHandle, id: String) -> impl FnOnce(&NotificationResponse) {
     move |response| {
         let answer = match response {
@@ -44,7 +44,7 @@ fn reporter(app: AppHandle, id: String) -> impl FnOnce(&NotificationResponse) {
             NotificationResponse::Action(answer) => answer,
             _ => return,
         };
-        let _ = app.emit_to(MAIN, "notice-answer", (&id, answer));
+        let _ = app.emit_to(MAIN, "reminder-answer", (&id, answer));
     }
 }
 
@@ -69,14 +69,14 @@ mod platform {
 
     pub async fn show(
         app: AppHandle,
-        notice: Notice,
+        reminder: Reminder,
         mut notification: Notification,
     ) -> notify_rust::error::Result<()> {
         // Most daemons read the body as markup.
         let capabilities = spawn_blocking(notify_rust::get_capabilities).await;
         if matches!(capabilities, Ok(Ok(names)) if names.iter().any(|name| name == "body-markup")) {
             notification.body(
-                &notice
+                &reminder
                     .body
                     .replace('&', "&amp;")
                     .replace('<', "&lt;")
@@ -91,8 +91,12 @@ mod platform {
             .0
             .lock()
             .await
-            .insert(notice.id.clone(), handle.clone());
-        spawn(async move { handle.wait_for_action_async(reporter(app, notice.id)).await });
+            .insert(reminder.id.clone(), handle.clone());
+        spawn(async move {
+            handle
+                .wait_for_action_async(reporter(app, reminder.id))
+                .await
+        });
         Ok(())
     }
 }
@@ -111,7 +115,7 @@ mod platform {
 
     pub async fn show(
         app: AppHandle,
-        notice: Notice,
+        reminder: Reminder,
         mut notification: Notification,
     ) -> notify_rust::error::Result<()> {
         let identifier = &app.config().identifier;
@@ -129,7 +133,7 @@ mod platform {
 
         let handle = notification.show()?;
         // This blocks for as long as the notification stays. On macOS it is also what sends it.
-        thread::spawn(move || handle.wait_for_response(reporter(app, notice.id)));
+        thread::spawn(move || handle.wait_for_response(reporter(app, reminder.id)));
         Ok(())
     }
 }
