@@ -1,4 +1,4 @@
-import { drawFirstPaint } from './src/init/firstPaint';
+import { drawFirstPaint, drawLoadFailure } from './src/init/firstPaint';
 import { addPageStyles } from './src/init/pageStyles';
 import { startRuntime } from './src/init/runtime';
 import { formatTime } from './src/services/clock/dateWords';
@@ -18,4 +18,8 @@ void Promise.all([
   new Promise((loaded) => addEventListener('DOMContentLoaded', loaded)),
 ])
   .then(() => import('./src/init/mountScreens'))
-  .then(({ mountScreens }) => mountScreens(runtime));
+  .then(({ mountScreens }) => mountScreens(runtime))
+  .catch((error) => {
+    runtime.services.log.error('loading the screens', error);
+    drawLoadFailure();
+  });

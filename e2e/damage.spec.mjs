@@ -92,14 +92,19 @@ test('a damaged byte in the pool’s header is mended, and said so', async ({
   await app.isOn('Draft report');
 });
 
-test('a worker that does not load is told', async ({ app, page, context }) => {
-  await context.route('**/worker-*.js', (route) => route.abort());
-  await page.reload();
-  await app.isOn('Part of the app didn’t load');
-  await context.unroute('**/worker-*.js');
-  await app.press('Try again');
-  await app.start('Draft report');
-});
+for (const script of ['worker', 'mountScreens'])
+  test(`a ${script} script that does not load is told`, async ({
+    app,
+    page,
+    context,
+  }) => {
+    await context.route(`**/${script}-*.js`, (route) => route.abort());
+    await page.reload();
+    await app.isOn('Part of the app didn’t load');
+    await context.unroute(`**/${script}-*.js`);
+    await app.press('Try again');
+    await app.start('Draft report');
+  });
 
 test('it works behind COOP and COEP headers', async ({ page }) => {
   const { server, url } = await serve(0, 'dist', {

@@ -1,4 +1,4 @@
-import { expect, LONG_TITLE, test } from './app.mjs';
+import { BACKLOG_FIELD, expect, LONG_TITLE, test } from './app.mjs';
 
 const SMALL_PHONE = { width: 320, height: 568 };
 const SIZES = [
@@ -45,6 +45,23 @@ test.describe('on a small phone', () => {
       'Later',
       'Go back',
     ]);
+  });
+
+  test('Undo and the nudge together hide neither the buttons nor a pasted list, which Enter adds', async ({
+    app,
+    page,
+  }) => {
+    await awaitNudge(app);
+    await app.pass(10);
+    await page.getByLabel(/^Fix the time,/).click();
+    await app.press('Stopped 5 min ago');
+    await app.press('Save');
+    await expectInView(app, ['Undo', 'Done', 'Continue', 'Go back']);
+    await app.tab('Backlog');
+    await app.field(BACKLOG_FIELD).fill('Stamps\nVet\nBooks');
+    await expect(page.getByText('Books')).toBeInViewport({ ratio: 1 });
+    await app.field(BACKLOG_FIELD).press('Enter');
+    await expect(page.getByText('Added 3 tasks')).toBeVisible();
   });
 
   test('the banner leads straight to the permission', async ({ app, page }) => {

@@ -8,7 +8,7 @@ import { size, space } from '../theme/metrics';
 import { Backdrop } from '../ui/Backdrop';
 import { FOCUS_LANDING } from '../ui/focusMarks';
 import { Text } from '../ui/Text';
-import { useIsShort, useIsWide } from '../ui/windowSize';
+import { useIsShort, useIsToastInHeader, useIsWide } from '../ui/windowSize';
 import { HeaderChip } from './HeaderChip';
 import { Questions } from './questions/Questions';
 import { MessageToast } from './toasts/MessageToast';
@@ -40,11 +40,11 @@ export function Screen({
     paddingLeft: left,
     paddingRight: right,
   };
-  // A short window cannot spare a toast its own room, so it borrows the header's.
+  const isToastInHeader = useIsToastInHeader();
   const hasToast = useStoreState(
     ({ message, undoables }) => message !== null || undoables.length > 0,
   );
-  const lendsHeader = isShort && hasToast;
+  const lendsHeader = isToastInHeader && hasToast;
   const toasts = (
     <>
       <MessageToast />
@@ -85,7 +85,7 @@ export function Screen({
         </View>
         <View style={layout.fill}>{children}</View>
         <View aria-live="polite" style={[layout.column, styles.foot]}>
-          {!isShort && toasts}
+          {!isToastInHeader && toasts}
           {questions}
         </View>
       </KeyboardAvoidingView>

@@ -58,7 +58,9 @@ export function Sheet({
           testID="scrim"
           aria-hidden
           accessible={false}
-          tabIndex={-1}
+          // Or a page would open the sheet with the keyboard's focus here, out of sight.
+          role="none"
+          tabIndex={undefined}
           onPress={dismiss}
           style={layout.fill}
         />

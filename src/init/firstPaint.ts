@@ -2,6 +2,7 @@ import { ENTRY_WORDS } from '../components/entry/entryWords';
 import { formatClock } from '../domain/time/durations';
 import { elapsedMs } from '../domain/timer/timing';
 import { checkTitle } from '../domain/titles/titles';
+import { UNAVAILABLE_WORDS } from '../screens/unavailable/unavailableWords';
 import type { Runtime } from '../store/runtime';
 import { backdrop, color } from '../theme/color';
 import { radius, size, space } from '../theme/metrics';
@@ -91,4 +92,24 @@ export async function drawFirstPaint(runtime: Runtime): Promise<void> {
   shown.focus();
   if (!document.hidden)
     await new Promise((done) => requestAnimationFrame(() => setTimeout(done)));
+}
+
+/** Takes the place of a first paint that no screens will follow. */
+export function drawLoadFailure(): void {
+  const [title, explanation] = UNAVAILABLE_WORDS.unloaded;
+  const retry = element(
+    'button',
+    `padding: ${space.lg}px ${space.xl}px; border: 0; border-radius: ${radius.pill}px;
+     font: inherit; color: ${color.onAccent}; background: ${color.accent}`,
+    'Try again',
+  );
+  retry.onclick = () => location.reload();
+  const page = element(
+    'main',
+    `margin: auto; padding: ${space.gutter}px; text-align: center; color: ${color.text}; font-family: ${font.regular}`,
+    element('h1', '', title),
+    element('p', '', explanation),
+    retry,
+  );
+  document.getElementById('root')?.replaceChildren(page);
 }

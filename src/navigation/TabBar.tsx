@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   shortTab: { height: size.control, gap: 0 },
   wideTab: {
     flexDirection: 'row',
-    gap: space.sm,
+    gap: space.md,
     borderBottomWidth: size.outline,
     borderColor: color.clear,
   },

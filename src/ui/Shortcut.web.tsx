@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { color } from '../theme/color';
@@ -7,6 +7,8 @@ import type { ShortcutProps } from './Shortcut';
 import { Text } from './Text';
 import { useKeyDown } from './useKeyDown';
 import { useIsWide } from './windowSize';
+
+const WORD_GAP_MS = 1000;
 
 function letterOf({ key, code }: KeyboardEvent): string {
   // On a layout with no Latin letters, the key's place stands in.
@@ -23,9 +25,26 @@ function isPressed(event: KeyboardEvent, keys: string): boolean {
   return keys === `${hasControl ? 'Control+' : ''}${letterOf(event)}`;
 }
 
+const isStrayLetter = ({ key, ctrlKey, metaKey, target }: KeyboardEvent) =>
+  /^\S$/u.test(key) &&
+  !ctrlKey &&
+  !metaKey &&
+  !(target as Element).matches('input, textarea');
+
 /** Binds a key for as long as its button is on screen, and shows it on wide windows. */
 export function Shortcut({ keys, tone, onPress }: ShortcutProps): ReactNode {
+  const lastLetter = useRef<KeyboardEvent>(null);
   useKeyDown((event) => {
+    if (isStrayLetter(event)) {
+      const last = lastLetter.current;
+      lastLetter.current = event;
+      // After a letter that pressed nothing, this is a name typed with no field open. Its "d" must not finish the task.
+      if (
+        last?.defaultPrevented === false &&
+        event.timeStamp - last.timeStamp < WORD_GAP_MS
+      )
+        return;
+    }
     if (!isPressed(event, keys)) return;
     // Or the letter would be typed into the field that this opens.
     event.preventDefault();

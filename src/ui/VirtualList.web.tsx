@@ -73,7 +73,12 @@ export function VirtualList<Item>({
           }}
         >
           {rows.map(({ key, index }) => (
-            <div key={key} data-index={index} ref={virtualizer.measureElement}>
+            <div
+              key={key}
+              data-index={index}
+              ref={virtualizer.measureElement}
+              style={COLUMN}
+            >
               {renderRow(items[index] as Item)}
             </div>
           ))}
@@ -83,7 +88,11 @@ export function VirtualList<Item>({
   );
 }
 
+/** As a `View` is, so that what it holds is centred and stretched as on a phone. */
+const COLUMN: CSSProperties = { display: 'flex', flexDirection: 'column' };
+
 const SCROLLER: CSSProperties = {
+  ...COLUMN,
   flex: '1 1 0',
   minHeight: 0,
   overflow: 'hidden auto',

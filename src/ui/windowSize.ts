@@ -17,7 +17,10 @@ export function useIsCramped(
 }
 
 /** A phone on its side, or with its keyboard up, or with large text. */
-export function useIsShort(): boolean {
+export function useIsShort(neededHeight: number = size.shortWindow): boolean {
   const height = useWindowDimensions().height - useKeyboardHeight();
-  return height / useTextScale() < size.shortWindow;
+  return height / useTextScale() < neededHeight;
 }
+
+/** A small phone cannot spare a toast its own room, so it borrows the header's. */
+export const useIsToastInHeader = (): boolean => useIsShort(size.toastWindow);

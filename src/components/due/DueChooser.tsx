@@ -98,12 +98,15 @@ export function DueChooser({
   const insteadAt = instead && resolveDue(instead, now);
   const isSameDay = calendarDaysBetween(insteadAt ?? 0, dueAt ?? 0) === 0;
 
+  const quickChips = () =>
+    quickChoices(now).map(({ label, due: choice }) => (
+      <Chip key={label} label={label} onPress={() => choose(choice)} />
+    ));
   const pickButton = (
     <Chip
       label={due && isCramped ? undefined : PICK_LABEL}
       aria-label={PICK_LABEL}
       icon="calendar"
-
       onPress={togglePicker}
     />
   );
@@ -119,9 +122,7 @@ export function DueChooser({
         >
           {offerChip}
           {pickButton}
-          {quickChoices(now).map(({ label, due: choice }) => (
-            <Chip key={label} label={label} onPress={() => choose(choice)} />
-          ))}
+          {quickChips()}
         </ScrollView>
       ) : (
         <View style={[layout.wrappingRow, styles.chosenRow]}>
@@ -156,6 +157,7 @@ export function DueChooser({
           )}
           {offerChip}
           {pickButton}
+          {hasPassed && isStored && quickChips()}
         </View>
       )}
       {isPicking && (

@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { EMPTY_DUE_DRAFT } from '../../domain/due/draft';
 import type { Task } from '../../domain/model/records';
@@ -105,7 +106,12 @@ export function SwitchForm({ leaving, onDone }: Props): ReactNode {
         onPress={saveForLater}
       />
       {(later.due || later.offer || later.remark) && (
-        <DueChooser entry={later} />
+        <View>
+          <Text variant="small" tone="textSecondary">
+            If you save it for later:
+          </Text>
+          <DueChooser entry={later} />
+        </View>
       )}
       {!areMatchesFirst && suggestions}
       {!text && backlog.length > whenEmpty.length && (

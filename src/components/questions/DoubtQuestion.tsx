@@ -8,6 +8,7 @@ import {
   unvouchedMs,
 } from '../../domain/model/doubts';
 import type { Instant, Session, Stretch } from '../../domain/model/records';
+import { dayStart } from '../../domain/time/calendar';
 import { formatDuration } from '../../domain/time/durations';
 import { useClock } from '../../hooks/useClock';
 import { useActions } from '../../hooks/useRuntime';
@@ -20,8 +21,9 @@ function describe(
   sleep: Stretch | undefined,
   now: Instant,
 ): string {
+  const today = dayStart(now);
   const range = ({ startedAt, endedAt }: Stretch) =>
-    `${formatPastTime(startedAt, now)} to ${formatPastTime(endedAt, now)}`;
+    `${formatPastTime(startedAt, now)} to ${startedAt < today && endedAt >= today ? 'today ' : ''}${formatPastTime(endedAt, now)}`;
   const { startedAt, endedAt } = session;
   if (sleep) return `Device asleep from ${range(sleep)}.`;
   return endedAt === null

@@ -8,7 +8,7 @@ import { Appear } from '../../ui/Appear';
 import { CompactButtons } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { useIsShort } from '../../ui/windowSize';
+import { useIsToastInHeader } from '../../ui/windowSize';
 
 interface Props {
   text: string;
@@ -18,21 +18,21 @@ interface Props {
 
 export function Toast({ text, isProblem, children }: Props): ReactNode {
   useAnnouncement(text);
-  const isShort = useIsShort();
+  const isSlim = useIsToastInHeader();
   return (
     <Appear
       style={[
         layout.row,
         styles.toast,
-        isShort && styles.slim,
+        isSlim && styles.slim,
         isProblem && styles.problem,
       ]}
     >
       <Text
-        variant={isShort ? 'caption' : 'small'}
+        variant={isSlim ? 'caption' : 'small'}
         isUserText
         role={isProblem ? 'alert' : undefined}
-        numberOfLines={isProblem ? undefined : isShort ? 2 : 3}
+        numberOfLines={isProblem ? undefined : isSlim ? 2 : 3}
         style={layout.fill}
       >
         {text}

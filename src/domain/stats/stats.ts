@@ -124,7 +124,7 @@ export function summarise(
   const isEmpty =
     focusMs < MINUTE &&
     completed + interruptions === 0 &&
-    !spans.some(({ startedAt }) => startedAt < from);
+    !(counts.hasEarlier > 0 && spans.length > 0);
   return {
     period,
     isEmpty,

@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useReminderTrouble } from '../../components/due/ReminderTrouble';
 import { idOf, type Task } from '../../domain/model/records';
-import { useStoreState } from '../../hooks/useRuntime';
+import { useDraft, useStoreState } from '../../hooks/useRuntime';
 import { layout } from '../../theme/layout';
 import { space } from '../../theme/metrics';
 import { Text } from '../../ui/Text';
@@ -22,6 +22,7 @@ const isDated = (task?: Task) => task && task.dueAt !== null;
 export function BacklogList(): ReactNode {
   const backlog = useStoreState(({ workspace }) => workspace.backlog);
   const highlighted = useStoreState((state) => state.highlighted);
+  const [pasted] = useDraft('pasted');
   const litIndex = backlog.findIndex(({ id }) => id === highlighted?.taskId);
   const sectionStarts = useMemo(
     () =>
@@ -53,7 +54,7 @@ export function BacklogList(): ReactNode {
           testID="empty-backlog"
           style={[layout.column, layout.centredText, styles.empty]}
         >
-          Nothing queued. Add something for later.
+          {pasted.length === 0 && 'Nothing queued. Add something for later.'}
         </Text>
       ) : (
         <VirtualList

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { DueChooser } from '../../components/due/DueChooser';
@@ -15,6 +15,7 @@ import { useCapture } from './useCapture';
 export function CaptureForm(): ReactNode {
   const { text, entry, hint, addedCount, add, paste } = useCapture();
   const [pasted] = useDraft('pasted');
+  const addPasted = useRef<() => void>(null);
   const hasDated = useStoreState(
     ({ workspace }) => (workspace.backlog[0]?.dueAt ?? null) !== null,
   );
@@ -24,7 +25,11 @@ export function CaptureForm(): ReactNode {
 
   return (
     <View
-      style={[styles.form, (isTyping || pasted.length > 0) && styles.inUse]}
+      style={[
+        styles.form,
+        isTyping && styles.inUse,
+        pasted.length > 0 && styles.withList,
+      ]}
     >
       <ScrollView
         style={styles.fields}
@@ -38,7 +43,7 @@ export function CaptureForm(): ReactNode {
           hint={hint}
           onChange={entry.setText}
           onLines={paste}
-          onSubmit={add}
+          onSubmit={(typed) => (typed ? add() : addPasted.current?.())}
           focusOn={addedCount || takesFocus}
         >
           <Button
@@ -57,7 +62,7 @@ export function CaptureForm(): ReactNode {
       </ScrollView>
       {pasted.length > 0 && (
         <View style={[layout.column, styles.pasted]}>
-          <PastedList pasted={pasted} />
+          <PastedList ref={addPasted} pasted={pasted} />
         </View>
       )}
     </View>
@@ -68,6 +73,7 @@ const styles = StyleSheet.create({
   // Until it is typed in, it leaves the list most of the room.
   form: { minHeight: size.bar, maxHeight: '40%' },
   inUse: { maxHeight: '85%' },
+  withList: { maxHeight: '100%' },
   fields: { flexGrow: 0, minHeight: size.bar },
   pasted: { flexShrink: 100 },
   content: { gap: space.sm, paddingVertical: space.xs },

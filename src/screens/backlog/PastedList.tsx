@@ -1,27 +1,13 @@
-import { useMemo, type ReactNode } from 'react';
+import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { OfferChip } from '../../components/due/DueChooser';
-import { meaningOf, retyped } from '../../components/due/useDueDraft';
 import { DueLabel } from '../../components/DueLabel';
 import { twinWords } from '../../components/entry/hintWords';
 import type { DueDraft } from '../../domain/due/draft';
-import {
-  isAhead,
-  PAST_TIME_MESSAGE,
-  resolveDue,
-  type DueChoice,
-} from '../../domain/due/dueTimes';
-import type { DraftMeaning } from '../../domain/due/readDraft';
-import type { Instant } from '../../domain/model/records';
-import { planSaving, type Entry } from '../../domain/tasks/saving';
-import {
-  checkTitle,
-  countTasksWords,
-  type TextCheck,
-} from '../../domain/titles/titles';
+import { resolveDue } from '../../domain/due/dueTimes';
+import { countTasksWords } from '../../domain/titles/titles';
 import { useMinute } from '../../hooks/useClock';
-import { useRuntime, useStoreState } from '../../hooks/useRuntime';
 import { formatDayAndTime } from '../../services/clock/dateWords';
 import { layout } from '../../theme/layout';
 import { space } from '../../theme/metrics';
@@ -32,77 +18,20 @@ import { MOST_TYPED } from '../../ui/Field';
 import { Problem } from '../../ui/Problem';
 import { Text } from '../../ui/Text';
 import { webOnly } from '../../ui/webOnly';
+import { usePastedList } from './usePastedList';
 
-interface Line {
-  draft: DueDraft;
-  meaning: DraftMeaning;
-  check: TextCheck;
-  problem: string | null;
+interface Props {
+  pasted: DueDraft[];
+  /** Gets the way to add them, for Enter in the field. */
+  ref: Ref<() => void>;
 }
 
-function readLine(draft: DueDraft, now: Instant): Line {
-  const meaning = meaningOf(draft);
-  const check = checkTitle(meaning.title);
-  return {
-    draft,
-    meaning,
-    check,
-    problem:
-      check.problem ??
-      (meaning.due && !isAhead(meaning.due, now) ? PAST_TIME_MESSAGE : null),
-  };
-}
-
-const toEntry = ({ check, meaning }: Line, id = ''): Entry => ({
-  id,
-  title: check.text,
-  due: meaning.due ?? null,
-});
-
-/** Several pasted lines, each as it would be added. A line with a problem stays behind, whole. */
-export function PastedList({ pasted }: { pasted: DueDraft[] }): ReactNode {
-  const { actions, drafts, services } = useRuntime();
-  const workspace = useStoreState((state) => state.workspace);
+/** Several pasted lines, each as it would be added. */
+export function PastedList({ pasted, ref }: Props): ReactNode {
+  const { lines, count, asOne, savingOf, choose, moveToField, add, cancel } =
+    usePastedList(pasted);
   const now = useMinute();
-  const lines = useMemo(
-    () => pasted.map((draft) => readLine(draft, now)),
-    [pasted, now],
-  );
-  const ready = lines.filter(({ problem }) => !problem);
-  const savings = planSaving(
-    workspace,
-    ready.map((line) => toEntry(line)),
-    now,
-  );
-  const count = savings.filter(({ outcome }) => outcome !== 'known').length;
-  const asOne = pasted.map(({ text }) => text).join(' ');
-
-  const keepOnly = (kept: DueDraft[]) => drafts.setState({ pasted: kept });
-  const without = (gone: DueDraft[]) =>
-    drafts.getState().pasted.filter((draft) => !gone.includes(draft));
-
-  function moveToField(text: string, from: DueDraft[]): void {
-    drafts.setState(({ thought }) => ({
-      thought: retyped(thought, `${thought.text} ${text}`.trim()),
-      pasted: without(from),
-    }));
-  }
-
-  function choose({ draft, meaning }: Line, due: DueChoice | null): void {
-    keepOnly(
-      pasted.map((each) =>
-        each === draft
-          ? { ...draft, chosen: { due, phrase: meaning.phrase } }
-          : each,
-      ),
-    );
-  }
-
-  async function add(): Promise<void> {
-    const entries = ready.map((line) => toEntry(line, services.newId()));
-    if (await actions.addAll(entries, { isUndoable: true }))
-      keepOnly(without(ready.map(({ draft }) => draft)));
-  }
+  useImperativeHandle(ref, () => add);
 
   return (
     <Card isLit style={styles.card}>
@@ -124,7 +53,7 @@ export function PastedList({ pasted }: { pasted: DueDraft[] }): ReactNode {
             problem,
             meaning: { due, offer, remark },
           } = line;
-          const saving = savings[ready.indexOf(line)];
+          const saving = savingOf(line);
           const aside = (saving && twinWords(saving)) ?? remark;
           return (
             <View key={index} style={styles.line}>
@@ -172,7 +101,7 @@ export function PastedList({ pasted }: { pasted: DueDraft[] }): ReactNode {
       </ScrollView>
       <View style={[layout.wrappingRow, styles.answers]}>
         <CompactButtons value>
-          <Button label="Cancel" kind="ghost" onPress={() => keepOnly([])} />
+          <Button label="Cancel" kind="ghost" onPress={cancel} />
           {asOne.length <= MOST_TYPED && (
             <Button
               label="As one task"
@@ -195,5 +124,10 @@ export function PastedList({ pasted }: { pasted: DueDraft[] }): ReactNode {
 const styles = StyleSheet.create({
   card: { flexShrink: 1, marginVertical: space.xs, paddingRight: space.sm },
   line: { alignItems: 'flex-start' },
-  answers: { justifyContent: 'flex-end', gap: 0, paddingTop: space.xs },
+  answers: {
+    justifyContent: 'flex-end',
+    gap: 0,
+    marginLeft: -space.md,
+    paddingTop: space.xs,
+  },
 });

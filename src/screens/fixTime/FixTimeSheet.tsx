@@ -12,7 +12,7 @@ import { Button } from '../../ui/Button';
 import { Problem } from '../../ui/Problem';
 import { Text } from '../../ui/Text';
 import { EndChooser } from './EndChooser';
-import { previewFix, startChoices, stopChoices } from './fixWords';
+import { isLong, previewFix, startChoices, stopChoices } from './fixWords';
 
 function FixTimeForm({
   around,
@@ -37,6 +37,30 @@ function FixTimeForm({
   }
 
   const saveEnds = () => isChanged && isPossible && save(ends);
+
+  const started = (
+    <EndChooser
+      key="started"
+      name="Started"
+      stored={session.startedAt}
+      chosen={ends.startedAt}
+      choices={startChoices(session)}
+      onChoose={(startedAt) => setEnds({ ...ends, startedAt })}
+      onSubmit={saveEnds}
+    />
+  );
+  // It comes first for a timer that was left on.
+  const stopped = (
+    <EndChooser
+      key="stopped"
+      name="Stopped"
+      stored={session.endedAt}
+      chosen={ends.endedAt}
+      choices={stopChoices(around, openedAt)}
+      onChoose={(endedAt) => setEnds({ ...ends, endedAt })}
+      onSubmit={saveEnds}
+    />
+  );
 
   return (
     <Sheet
@@ -68,22 +92,7 @@ function FixTimeForm({
       <Text variant="strong" isUserText>
         {around.tasks.find(({ id }) => id === session.taskId)?.title}
       </Text>
-      <EndChooser
-        name="Started"
-        stored={session.startedAt}
-        chosen={ends.startedAt}
-        choices={startChoices(session)}
-        onChoose={(startedAt) => setEnds({ ...ends, startedAt })}
-        onSubmit={saveEnds}
-      />
-      <EndChooser
-        name="Stopped"
-        stored={session.endedAt}
-        chosen={ends.endedAt}
-        choices={stopChoices(session, openedAt)}
-        onChoose={(endedAt) => setEnds({ ...ends, endedAt })}
-        onSubmit={saveEnds}
-      />
+      {isLong(session, openedAt) ? [stopped, started] : [started, stopped]}
       <Button
         label="Remove this time"
         kind="ghost"

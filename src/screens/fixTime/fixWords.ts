@@ -46,10 +46,16 @@ export function startChoices({ startedAt }: Session): EndChoice[][] {
   ];
 }
 
-export function stopChoices(
+export const isLong = (
   { startedAt, endedAt }: Session,
   now: Instant,
+): boolean => (endedAt ?? now) - startedAt > LONG_SESSION_MS;
+
+export function stopChoices(
+  { session, neighbours }: Surroundings,
+  now: Instant,
 ): EndChoice[][] {
+  const { startedAt, endedAt, endReason } = session;
   const end = endedAt ?? now;
   const back = chips(
     'Stopped',
@@ -62,8 +68,11 @@ export function stopChoices(
     LENGTHS,
     (length) => `after ${length}`,
     (ms) => startedAt + ms,
-  );
-  return end - startedAt > LONG_SESSION_MS ? [after, back] : [back];
+  ).map((chip) => ({ ...chip, label: chip.name.replace('Stopped ', '') }));
+  // For someone who carried on without pressing Continue.
+  if (endReason === 'pause' && neighbours.every((next) => next.startedAt < end))
+    back.push({ label: 'just now', name: 'Stopped just now', at: now });
+  return isLong(session, now) ? [after, back] : [back];
 }
 
 /** What each task will have, or why the fix cannot be. */

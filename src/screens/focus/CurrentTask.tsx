@@ -72,7 +72,7 @@ export function CurrentTask({
       <Button
         label="Switch"
         icon="switch"
-        kind="primary"
+        kind={isPaused ? 'secondary' : 'primary'}
         size={isShort ? 'medium' : 'large'}
         shortcut="S"
         onPress={() => navigation.navigate('Switch')}
@@ -90,6 +90,7 @@ export function CurrentTask({
         <Button
           label={isPaused ? 'Continue' : 'Pause'}
           icon={isPaused ? 'play' : 'pause'}
+          kind={isPaused ? 'primary' : 'secondary'}
           size="medium"
           shortcut="P"
           style={layout.share}

@@ -29,9 +29,11 @@ export function FocusScreen(): ReactNode {
   const questions = useQuestions();
   const hasColumns = useHasColumns();
 
-  const offered = current
-    ? undefined
-    : parked.find(({ id }) => id === offeredId);
+  const isAsked = questions.some(
+    ({ kind, task }) => kind === 'due' && task.id === offeredId,
+  );
+  const offered =
+    current || isAsked ? undefined : parked.find(({ id }) => id === offeredId);
   const nudged = nudgedTask(questions);
   // A task that is asked about is not also listed.
   const tray = useMemo(

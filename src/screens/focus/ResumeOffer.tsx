@@ -33,19 +33,22 @@ export function ResumeOffer({ task }: { task: Task }): ReactNode {
         </Text>
         <ParkedSummary task={task} />
       </View>
-      <Button
-        ref={resume}
-        label={answers.accept}
-        icon="play"
-        kind="primary"
-        size="large"
-        onPress={() => pickUp(task.id)}
-      />
-      <Button
-        label={answers.later}
-        kind="ghost"
-        onPress={() => declineOffer(task.id)}
-      />
+      <View style={layout.wrappingRow}>
+        <Button
+          ref={resume}
+          label={answers.accept}
+          icon="play"
+          kind="primary"
+          size="large"
+          style={layout.grow}
+          onPress={() => pickUp(task.id)}
+        />
+        <Button
+          label={answers.later}
+          kind="ghost"
+          onPress={() => declineOffer(task.id)}
+        />
+      </View>
     </Card>
   );
 }
