@@ -8,7 +8,7 @@ import { size, space } from '../theme/metrics';
 import { Backdrop } from '../ui/Backdrop';
 import { FOCUS_LANDING } from '../ui/focusMarks';
 import { Text } from '../ui/Text';
-import { useIsShort, useIsToastInHeader, useIsWide } from '../ui/windowSize';
+import { useIsShort, useIsSmallPhone, useIsWide } from '../ui/windowSize';
 import { HeaderChip } from './HeaderChip';
 import { Questions } from './questions/Questions';
 import { MessageToast } from './toasts/MessageToast';
@@ -40,7 +40,8 @@ export function Screen({
     paddingLeft: left,
     paddingRight: right,
   };
-  const isToastInHeader = useIsToastInHeader();
+  // A small phone cannot spare a toast its own room.
+  const isToastInHeader = useIsSmallPhone();
   const hasToast = useStoreState(
     ({ message, undoables }) => message !== null || undoables.length > 0,
   );

@@ -33,7 +33,6 @@ export const size = {
   crampedWindow: 360,
   shortWindow: 460,
   smallPhone: 568,
-  toastWindow: 600,
   dialog: 480,
   content: 680,
   wideWindow: 768,

@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     borderWidth: sizes.hairline,
     borderColor: color.clear,
   },
-  close: { paddingHorizontal: space.sm },
+  close: { paddingHorizontal: space.xs },
   round: { paddingHorizontal: 0 },
   glow: { boxShadow: glow.accent },
   small: { minHeight: sizes.target },

@@ -22,5 +22,6 @@ export function useIsShort(neededHeight: number = size.shortWindow): boolean {
   return height / useTextScale() < neededHeight;
 }
 
-/** A small phone cannot spare a toast its own room, so it borrows the header's. */
-export const useIsToastInHeader = (): boolean => useIsShort(size.toastWindow);
+/** About as tall as the smallest phones, or less. */
+export const useIsSmallPhone = (): boolean =>
+  useIsShort(size.smallPhone + size.target);

@@ -5,7 +5,7 @@ import type { Task } from '../../domain/model/records';
 import type { Question } from '../../domain/questions/questions';
 import { layout } from '../../theme/layout';
 import { size, space } from '../../theme/metrics';
-import { CompactButtons } from '../../ui/Button';
+import { Answers } from '../../ui/Answers';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
@@ -86,9 +86,7 @@ export function QuestionCard({
         )}
         {corner}
       </ScrollView>
-      <View style={[layout.wrappingRow, styles.answers]}>
-        <CompactButtons value>{children}</CompactButtons>
-      </View>
+      <Answers>{children}</Answers>
     </Card>
   );
 }
@@ -102,5 +100,4 @@ const styles = StyleSheet.create({
   },
   words: { flexGrow: 0, minHeight: size.target },
   top: { flexDirection: 'row', alignItems: 'flex-start' },
-  answers: { justifyContent: 'flex-end', gap: 0 },
 });

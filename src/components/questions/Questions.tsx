@@ -2,7 +2,10 @@ import { useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Task } from '../../domain/model/records';
-import type { Question } from '../../domain/questions/questions';
+import {
+  withoutNudgeFor,
+  type Question,
+} from '../../domain/questions/questions';
 import { useQuestions } from '../../hooks/useQuestions';
 import { radius, size, space } from '../../theme/metrics';
 import { Icon } from '../../ui/Icon';
@@ -25,9 +28,7 @@ const CARDS = {
 
 /** The one place that asks. `except` is a task whose nudge the screen already offers. */
 export function Questions({ except }: { except?: Task }): ReactNode {
-  const questions = useQuestions().filter(
-    ({ kind, task }) => kind !== 'nudge' || task !== except,
-  );
+  const questions = withoutNudgeFor(except, useQuestions());
   // A new question comes first, wherever the user had stepped to.
   const [step, setStep] = useState({ after: '', index: 0 });
   const isKeyboardUp = useIsKeyboardUp();

@@ -8,7 +8,7 @@ import { Appear } from '../../ui/Appear';
 import { CompactButtons } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { useIsToastInHeader } from '../../ui/windowSize';
+import { useIsSmallPhone } from '../../ui/windowSize';
 
 interface Props {
   text: string;
@@ -18,7 +18,7 @@ interface Props {
 
 export function Toast({ text, isProblem, children }: Props): ReactNode {
   useAnnouncement(text);
-  const isSlim = useIsToastInHeader();
+  const isSlim = useIsSmallPhone();
   return (
     <Appear
       style={[

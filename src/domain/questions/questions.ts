@@ -80,3 +80,12 @@ export function questionsAt(workspace: Workspace, now: Instant): Question[] {
 export function nudgedTask(questions: Question[]): Task | undefined {
   return questions.find(({ kind }) => kind === 'nudge')?.task;
 }
+
+export function withoutNudgeFor(
+  offered: Task | undefined,
+  questions: Question[],
+): Question[] {
+  return questions.filter(
+    ({ kind, task }) => kind !== 'nudge' || task !== offered,
+  );
+}

@@ -11,7 +11,8 @@ import { useMinute } from '../../hooks/useClock';
 import { formatDayAndTime } from '../../services/clock/dateWords';
 import { layout } from '../../theme/layout';
 import { space } from '../../theme/metrics';
-import { Button, CompactButtons } from '../../ui/Button';
+import { Answers } from '../../ui/Answers';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { MOST_TYPED } from '../../ui/Field';
@@ -99,24 +100,22 @@ export function PastedList({ pasted, ref }: Props): ReactNode {
           );
         })}
       </ScrollView>
-      <View style={[layout.wrappingRow, styles.answers]}>
-        <CompactButtons value>
-          <Button label="Cancel" kind="ghost" onPress={cancel} />
-          {asOne.length <= MOST_TYPED && (
-            <Button
-              label="As one task"
-              kind="ghost"
-              onPress={() => moveToField(asOne, pasted)}
-            />
-          )}
+      <Answers>
+        <Button label="Cancel" kind="ghost" onPress={cancel} />
+        {asOne.length <= MOST_TYPED && (
           <Button
-            label={`Add ${countTasksWords(count)}`}
-            kind="outline"
-            disabled={count === 0}
-            onPress={add}
+            label="As one task"
+            kind="ghost"
+            onPress={() => moveToField(asOne, pasted)}
           />
-        </CompactButtons>
-      </View>
+        )}
+        <Button
+          label={`Add ${countTasksWords(count)}`}
+          kind="outline"
+          disabled={count === 0}
+          onPress={add}
+        />
+      </Answers>
     </Card>
   );
 }
@@ -124,10 +123,4 @@ export function PastedList({ pasted, ref }: Props): ReactNode {
 const styles = StyleSheet.create({
   card: { flexShrink: 1, marginVertical: space.xs, paddingRight: space.sm },
   line: { alignItems: 'flex-start' },
-  answers: {
-    justifyContent: 'flex-end',
-    gap: 0,
-    marginLeft: -space.md,
-    paddingTop: space.xs,
-  },
 });

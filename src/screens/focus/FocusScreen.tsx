@@ -10,7 +10,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Questions } from '../../components/questions/Questions';
 import { Screen } from '../../components/Screen';
 import { idOf } from '../../domain/model/records';
-import { nudgedTask } from '../../domain/questions/questions';
+import { nudgedTask, withoutNudgeFor } from '../../domain/questions/questions';
 import { useQuestions } from '../../hooks/useQuestions';
 import { useStoreState } from '../../hooks/useRuntime';
 import { layout } from '../../theme/layout';
@@ -88,7 +88,9 @@ export function FocusScreen(): ReactNode {
         >
           {stage}
         </ScrollView>
-        {(current || tray.length + questions.length > 0) && (
+        {(current ||
+          tray.length > 0 ||
+          withoutNudgeFor(offered, questions).length > 0) && (
           <View style={layout.fill}>
             <View aria-live="polite" style={[layout.column, styles.asking]}>
               {asking}

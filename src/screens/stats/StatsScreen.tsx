@@ -30,7 +30,7 @@ const NO_ENTRIES: DayEntry[] = [];
 
 export function StatsScreen(): ReactNode {
   const [period, setPeriod] = useState<Period>('today');
-  const hasTask = useStoreState(({ workspace }) => workspace.current !== null);
+  const isTiming = useStoreState(({ workspace }) => workspace.session !== null);
   const result = useStats(period);
   const stats = typeof result === 'string' ? null : result;
   const Chart = stats?.period === 'today' ? TodayChart : DailyChart;
@@ -66,7 +66,7 @@ export function StatsScreen(): ReactNode {
           Start a task to see numbers.
         </Text>
       )}
-      {stats?.isEmpty && hasTask && (
+      {stats?.isEmpty && isTiming && (
         <Text variant="small" tone="textSecondary" style={layout.centredText}>
           Yours show after its first minute.
         </Text>
