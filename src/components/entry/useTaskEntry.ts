@@ -1,5 +1,6 @@
 import { useId, useMemo, useRef, useState } from 'react';
 
+import type { Workspace } from '../../domain/model/workspace';
 import {
   isTask,
   suggest,
@@ -48,12 +49,15 @@ export function useTaskEntry({
   onDone,
 }: Options): TaskEntry {
   const { actions } = useRuntime();
-  const workspace = useStoreState((state) => state.workspace);
+  // A form that is saving is about to go, so it does not search again when its own write lands.
+  const savingFrom = useRef<Workspace>(null);
+  const workspace = useStoreState(
+    (state) => savingFrom.current ?? state.workspace,
+  );
   const history = useStoreState((state) => state.history);
   const now = useMinute();
   const [highlighted, setHighlighted] = useState<Suggestion | null>(null);
   const [isListClosed, setListClosed] = useState(false);
-  const isSaving = useRef(false);
   const listId = useId();
 
   const { text, isValid } = checkTitle(value);
@@ -71,10 +75,10 @@ export function useTaskEntry({
     action: () => Promise<boolean>,
     isStart = true,
   ): Promise<void> {
-    if (isSaving.current) return;
-    isSaving.current = true;
+    if (savingFrom.current) return;
+    savingFrom.current = workspace;
     const isSaved = await action();
-    isSaving.current = false;
+    savingFrom.current = null;
     if (isSaved) onDone(isStart);
   }
 
