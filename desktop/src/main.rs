@@ -30,6 +30,13 @@ fn quit(app: AppHandle) {
 }
 
 fn main() {
+    // WebKitGTK's GPU renderer holds 80 MB or more while hidden, and these still screens do not need it.
+    // SAFETY: no other thread has started.
+    #[cfg(target_os = "linux")]
+    unsafe {
+        env::set_var("WEBKIT_DISABLE_DMABUF_RENDERER", "1")
+    };
+
     tauri::Builder::default()
         .plugin(tauri_plugin_single_instance::init(|app, args, _| {
             if !args.iter().any(|arg| arg == AT_LOGIN) {
