@@ -1,6 +1,5 @@
-import { useId, useMemo, useRef, useState } from 'react';
+import { useId, useMemo, useState } from 'react';
 
-import type { Workspace } from '../../domain/model/workspace';
 import {
   isTask,
   suggest,
@@ -9,6 +8,7 @@ import {
 import { checkTitle } from '../../domain/titles/titles';
 import { useMinute } from '../../hooks/useClock';
 import { useRuntime, useStoreState } from '../../hooks/useRuntime';
+import { useSaving } from '../../hooks/useSaving';
 import { startHint } from './hintWords';
 import type { SuggestionListProps } from './SuggestionList';
 import type { TitleFieldProps } from './TitleField';
@@ -49,11 +49,7 @@ export function useTaskEntry({
   onDone,
 }: Options): TaskEntry {
   const { actions } = useRuntime();
-  // A form that is saving is about to go, so it does not search again when its own write lands.
-  const savingFrom = useRef<Workspace>(null);
-  const workspace = useStoreState(
-    (state) => savingFrom.current ?? state.workspace,
-  );
+  const { workspace, save } = useSaving();
   const history = useStoreState((state) => state.history);
   const now = useMinute();
   const [highlighted, setHighlighted] = useState<Suggestion | null>(null);
@@ -71,20 +67,11 @@ export function useTaskEntry({
   const activeIndex = highlighted ? options.indexOf(highlighted) : -1;
 
   // The text stays if the save fails.
-  async function save(
-    action: () => Promise<boolean>,
-    isStart = true,
-  ): Promise<void> {
-    if (savingFrom.current) return;
-    savingFrom.current = workspace;
-    const isSaved = await action();
-    savingFrom.current = null;
-    if (isSaved) onDone(isStart);
-  }
-
-  const start = () => void save(() => actions.start(readLatest(), note));
+  const begin = (action: () => Promise<boolean>) =>
+    void save(action, () => onDone(true));
+  const start = () => begin(() => actions.start(readLatest(), note));
   const choose = (option: Suggestion) =>
-    void save(() =>
+    begin(() =>
       isTask(option)
         ? actions.pickUp(option.id, note)
         : actions.start(option.title, note),
@@ -132,6 +119,6 @@ export function useTaskEntry({
     text,
     isValid,
     start,
-    save: (action) => void save(action, false),
+    save: (action) => void save(action, () => onDone(false)),
   };
 }

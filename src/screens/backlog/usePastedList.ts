@@ -12,7 +12,8 @@ import type { Instant } from '../../domain/model/records';
 import { planSaving, type Entry, type Saving } from '../../domain/tasks/saving';
 import { checkTitle, type TextCheck } from '../../domain/titles/titles';
 import { useMinute } from '../../hooks/useClock';
-import { useRuntime, useStoreState } from '../../hooks/useRuntime';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useSaving } from '../../hooks/useSaving';
 
 interface Line {
   draft: DueDraft;
@@ -55,7 +56,7 @@ interface PastedLines {
 /** A line with a problem stays behind, whole. */
 export function usePastedList(pasted: DueDraft[]): PastedLines {
   const { actions, drafts, services } = useRuntime();
-  const workspace = useStoreState((state) => state.workspace);
+  const { workspace, save } = useSaving();
   const now = useMinute();
   const lines = useMemo(
     () => pasted.map((draft) => readLine(draft, now)),
@@ -94,8 +95,10 @@ export function usePastedList(pasted: DueDraft[]): PastedLines {
   async function add(): Promise<void> {
     if (count === 0) return;
     const entries = ready.map((line) => toEntry(line, services.newId()));
-    if (await actions.addAll(entries, { isUndoable: true }))
-      keepOnly(without(ready.map(({ draft }) => draft)));
+    await save(
+      () => actions.addAll(entries, { isUndoable: true }),
+      () => keepOnly(without(ready.map(({ draft }) => draft))),
+    );
   }
 
   return {
