@@ -9,6 +9,8 @@ const { server, url } = await serve(0);
 const browser = await chromium.launch(launchOptions);
 const page = await browser.newPage({
   viewport: { width: 390, height: 844 },
+  // A computer would take the jumps in time for sleep.
+  userAgent: 'Mobile',
   permissions: ['notifications'],
   reducedMotion: 'reduce',
 });
