@@ -15,11 +15,6 @@ async function watchTicks(page) {
       attributes: true,
       characterData: true,
     });
-    const { postMessage } = Worker.prototype;
-    Worker.prototype.postMessage = function (...message) {
-      window.seen.databaseCalls++;
-      postMessage.apply(this, message);
-    };
   });
   await page.clock.runFor(3000);
   return page.evaluate(() => window.seen);
@@ -30,6 +25,20 @@ test.beforeEach(async ({ app, page }) => {
   await app.pass(2);
   await expect(app.timer).toHaveText(/^00:02:0\d$/);
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await page.evaluate(() => {
+    window.seen = { databaseCalls: 0 };
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (...message) {
+      window.seen.databaseCalls++;
+      postMessage.apply(this, message);
+    };
+  });
+  // The day's safety copy may still be under way, and is no part of a tick.
+  await expect(async () => {
+    await page.evaluate(() => (window.seen.databaseCalls = 0));
+    await page.waitForTimeout(1500);
+    expect(await page.evaluate(() => window.seen.databaseCalls)).toBe(0);
+  }).toPass();
 });
 
 test('a tick changes only the clock, and writes nothing', async ({ page }) => {
