@@ -46,13 +46,11 @@ export async function loadSurroundings(
     ...[session, ...neighbours].map(({ taskId }) => taskId),
     ...switches.map(({ fromTaskId }) => fromTaskId),
   ];
-  return {
-    session,
-    neighbours,
-    switches,
-    tasks: await past.tasks(taskIds),
-    allSessions: await past.sessionsOf(taskIds),
-  };
+  const [tasks, allSessions] = await Promise.all([
+    past.tasks(taskIds),
+    past.sessionsOf(taskIds),
+  ]);
+  return { session, neighbours, switches, tasks, allSessions };
 }
 
 interface Edits {
