@@ -121,7 +121,7 @@ test('check 12: a copy is saved, all data deleted, and the copy restored', async
   await app.tab('Focus');
   await expect(app.field(FOCUS_FIELD)).toBeFocused();
 
-  const stored = await page.evaluate(async () => {
+  const readStorage = async () => {
     let text = JSON.stringify(localStorage);
     for await (const folder of (
       await navigator.storage.getDirectory()
@@ -130,7 +130,12 @@ test('check 12: a copy is saved, all data deleted, and the copy restored', async
         text += await (await file.getFile()).text();
     }
     return text;
-  });
+  };
+  // A file that the app is writing can go between being listed and being read.
+  let stored;
+  await expect(
+    async () => (stored = await page.evaluate(readStorage)),
+  ).toPass();
   expect(stored).toContain('SQLite format');
   expect(stored).not.toContain('Draft report');
 
