@@ -1,61 +1,44 @@
 import { casual, Chrono } from 'chrono-node/en';
 import type { Parser, ParsingComponents, Refiner } from 'chrono-node/en';
 
-import { PART_OF_DAY_HOURS } from '../dueTimes';
-import { join, type Word } from './words';
+import { reword, spacesIn } from './rewording';
 
 /** Words that may name a time, or one half of one. */
 export interface Mention {
   kind: 'day' | 'clock' | 'part' | 'length';
   start: ParsingComponents;
-  /** The words that lead in, such as "by the ". */
+  before: string;
+  /** The words that lead in, such as "by the". */
   lead: string;
   text: string;
+  after: string;
+  /** As typed, up to the next word. A bar marks its end. */
+  typed: string;
   /** Its first word and the one after its last, by position. */
   from: number;
   to: number;
 }
 
-const HOURS = { ...PART_OF_DAY_HOURS, eod: 17, midnight: 24 };
+/** What chrono-node lacks: "eod", "28th", and a clock time of digits alone. */
+const bareForms: Parser = {
+  pattern: () => /\b(?:eod|(\d\d??)(?:([0-5]\d)|(st|[nr]d|th))?)\b/,
+  extract: (_, [, digits, minute = 0, isDay]) => {
+    if (!digits) return {};
+    if (isDay) return { day: +digits };
+    return +digits < 24 ? { hour: +digits, minute: +minute } : null;
+  },
+};
 
-const parser = (
-  pattern: RegExp,
-  read: (groups: string[]) => ReturnType<Parser['extract']>,
-): Parser => ({ pattern: () => pattern, extract: (_, match) => read(match) });
+const PAST = /^(?:now|yesterday|weekday|past|this (?:week|year)$)|last (?!day)/;
 
-/** What chrono-node lacks. Of equal matches the first wins, so these come before its own. */
-const OUR_PARSERS = [
-  // "Half past 5", "quarter to 6", "half 5".
-  parser(
-    /\b(?:at )?(?:an )?(half|quarter|(?:5|10|20|25)(?:(?<=at \d+)|(?= past)))(?: (past|after|to)|(?<=half)) (1[0-2]|[1-9])(?: ?[ap]m)?\b/,
-    ([, amount, side, hour]) => {
-      const minute = Number(amount) || (amount === 'half' ? 30 : 15);
-      return side === 'to'
-        ? { hour: Number(hour) - 1 || 12, minute: 60 - minute }
-        : { hour: Number(hour), minute };
-    },
-  ),
-  // "17h30", "at 1745", "at five thirty", "by 5".
-  parser(
-    /\b(?:at |(?<=\b(?:by|for|around|about|before) )|(?<!in )(?=\d\d?(?:h\d\d| \d\d ?[ap]m)))(2[0-3]|[01]?\d)(?:(?:h| |(?<=\d\d|at \d))([0-5]\d)|h)?(?: ?[ap]m)?\b/,
-    ([, hour, minute = 0]) => ({ hour: Number(hour), minute: Number(minute) }),
-  ),
-  parser(
-    /\b(?:12 |this )?(morning|(?:after)?noon|midday|lunchtime|eod|evening|(?:mid)?night)\b/,
-    ([, name]) => ({ hour: HOURS[name as keyof typeof HOURS] ?? 12 }),
-  ),
-  parser(/\b([1-3]?\d)(?:st|[nr]d|th)\b(?! thing)/, ([, day]) => ({
-    day: Number(day),
-  })),
-];
-
-/** Leaves out "monday.com" and "£4.50". */
-const wholeWords: Refiner = {
+/** Leaves out the past, and parts of words: "monday.com", "£4.50". */
+const usable: Refiner = {
   refine: ({ text }, results) =>
-    results.filter((result) => {
-      result.index += result.text.search(/\S/);
-      result.text = result.text.trim();
-      return ` ${text} `.startsWith(` ${result.text} `, result.index);
+    results.filter((found) => {
+      found.index += found.text.search(/\S/);
+      found.text = found.text.trim();
+      const isWhole = ` ${text} `.startsWith(` ${found.text} `, found.index);
+      return isWhole && !PAST.test(found.text);
     }),
 };
 
@@ -64,35 +47,48 @@ const isWanted = (each: Parser) =>
   !/ago|henceforth/.test(each.pattern({ option: {} } as never).source);
 
 const chrono = new Chrono({
-  parsers: [...OUR_PARSERS, ...casual.parsers.filter(isWanted)],
-  // Its second refiner keeps the longest of results that overlap.
-  refiners: [wholeWords, ...casual.refiners.slice(1, 2)],
+  parsers: [...casual.parsers.filter(isWanted), bareForms],
+  // Its first two read "end of", and keep the longest of results that overlap.
+  refiners: [usable, ...casual.refiners.slice(0, 2)],
 });
 
-// "By" belongs to the verb in "stop by", and "on" never goes with "tomorrow". The bar marks the mention's start.
-const LEAD =
-  /\b(?:due )?(?:(?:(?<!(?:stop|drop|swing|pop|come) )by|before|for|(?<=ning |noon |night )of|(?:on|in|over|(?<!look )at)(?! \|(?:to|in )))(?: the)? )?(?:later |early |about |around |1th thing (?:in the |on )?|(?:this )?coming |(?:the )?day after |(?:an|\d) weeks? (?:on |from |(?=\|to)))?(?=\|)/;
-const TRAIL =
-  /^ (?:from now|of (?:the|this|next) month|or so|sharp)\b|^ (?:please|pls)$/;
-const NEVER_DUE = /^(?:now|yesterday|weekday|last (?!day)|past)|last week/;
+/** Counted from a day with no clock change, which chrono-node would add. */
+export const lengthOf = ({ text }: Mention): number =>
+  Number(chrono.parseDate(text, new Date(0), { forwardDate: true }));
 
-const wordCount = (text: string): number => text.split(' ').length - 1;
+const PREPOSITIONS = {
+  day: 'on(?! to)|in',
+  clock: 'at|around|(?:at )?about',
+  part: 'at|in|on',
+  length: 'in',
+};
+const DEADLINE = '(?<!(?:stop|drop|come) )by|before|for';
+const OFFSET =
+  'later|early|(?:this )?coming|(?:the )?day after|(?:a|\\d) weeks?(?: on| from)?|[+-]\\d+';
+const TRAIL = /^ (?:from now|of \w+ month|or so|sharp|please$)\b|/;
 
-export function findMentions(words: Word[], now: number): Mention[] {
-  const plain = join(words, 'plain');
+function kindOf(start: ParsingComponents): Mention['kind'] {
+  if (start.tags().has('result/relativeDateAndTime')) return 'length';
+  if (start.isCertain('hour')) return 'clock';
+  return start.isOnlyTime() ? 'part' : 'day';
+}
+
+export function findMentions(words: string[], now: number): Mention[] {
+  const plain = reword(words);
   const results = chrono.parse(plain, new Date(now), { forwardDate: true });
-  return results.flatMap((found) => {
+  return results.map((found) => {
     const start = found.start as ParsingComponents;
-    const own = found.text.replace(/^(?:on|at|for) /, '');
-    const end = found.index + found.text.length;
-    const before = plain.slice(0, end - own.length);
-    const lead = LEAD.exec(`${before}|${own}`)?.[0] ?? '';
-    const text = own + (TRAIL.exec(plain.slice(end))?.[0] ?? '');
-    const from = wordCount(before) - wordCount(lead);
-    const to = from + wordCount(`${lead}${text} `);
-    let kind: Mention['kind'] = /\d|\bnoon|mid/.test(text) ? 'clock' : 'part';
-    if (!start.isCertain('hour')) kind = 'day';
-    if (start.tags().has('result/relativeDateAndTime')) kind = 'length';
-    return NEVER_DUE.test(text) ? [] : { kind, start, lead, text, from, to };
+    const [kind, end] = [kindOf(start), found.index + found.text.length];
+    const own = found.text.replace(/^(?:on|at|for) +/, '');
+    const leadIn = ` *(?:due )?(?:(?:${DEADLINE}|${PREPOSITIONS[kind]}) (?:the )? *)?(?:(?:${OFFSET}) +)?`;
+    const ending = RegExp(`(?<!\\S)${leadIn}.{${own.length}}$`);
+    const before = plain.slice(0, end).replace(ending, '');
+    const lead = plain.slice(before.length, end - own.length).trim();
+    const trail = String(TRAIL.exec(plain.slice(end)));
+    const [text, after] = [own + trail, plain.slice(end + trail.length + 1)];
+    const from = spacesIn(before);
+    const to = spacesIn(plain.slice(0, end) + trail) + 1;
+    const typed = `${words.slice(0, to).join(' ')}|${words[to] ?? ''}`;
+    return { kind, start, before, lead, text, after, typed, from, to };
   });
 }
