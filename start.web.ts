@@ -1,4 +1,7 @@
-import { drawFirstPaint, drawLoadFailure } from './src/init/firstPaint';
+import {
+  drawFirstPaint,
+  drawLoadFailure,
+} from './src/init/firstPaint/firstPaint';
 import { addPageStyles } from './src/init/pageStyles';
 import { startRuntime } from './src/init/runtime';
 import { formatTime } from './src/services/clock/dateWords';
@@ -8,13 +11,13 @@ import { createServices } from './src/services/platform';
 const runtime = startRuntime(createServices());
 addPageStyles();
 
-// Any other address is another screen, or an answer that may change the task.
-const opensOnFocus = location.pathname + location.hash === '/';
-// The first date loads the locale's data, which is slow. With no first paint to delay, that can overlap storage waking up.
-if (!opensOnFocus) formatTime(0);
+// A fragment is an answer that may change the task, so it has no first paint.
+const address = location.pathname.replaceAll('/', '') + location.hash;
+// The first date loads the locale's data, which is slow. Focus paints without one, and elsewhere it overlaps storage waking up.
+if (address) formatTime(0);
 
 void Promise.all([
-  opensOnFocus && drawFirstPaint(runtime),
+  drawFirstPaint(runtime, address),
   new Promise((loaded) => addEventListener('DOMContentLoaded', loaded)),
 ])
   .then(() => import('./src/init/mountScreens'))

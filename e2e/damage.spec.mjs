@@ -6,6 +6,7 @@ import { serve } from '../scripts/lib/server.mjs';
 import { drive, expect, parkedTask, test } from './app.mjs';
 
 const POOL_HEADER = 4096;
+const PAGE = 16384;
 const DAMAGED = 'Your data is damaged or missing';
 
 /** Runs in a page of the app's origin. Gives the names in the pool, and spoils the main file if asked. */
@@ -66,7 +67,7 @@ test('a damaged page of sessions is told, with a way on', async ({
   page,
 }) => {
   // The sessions table's root is the seventh page.
-  await damage({ app, page }, POOL_HEADER + 6 * 4096, 4096);
+  await damage({ app, page }, POOL_HEADER + 6 * PAGE, PAGE);
   await app.isOn(DAMAGED);
   await app.press('Start afresh');
   await app.press('Start afresh');

@@ -38,6 +38,29 @@ test('the running task and its time show before the screens have loaded', async 
   );
 });
 
+test('so does the backlog, each title where it will stay', async ({
+  app,
+  page,
+}) => {
+  await app.tab('Backlog');
+  await app.add('Call mum tomorrow at 5');
+  await app.add('Buy <b>milk</b>');
+  await expect.poll(() => preview(page)).toContain('milk');
+  const release = await reloadWithout(page, 'mountScreens');
+  const places = () =>
+    Promise.all(
+      ['Call mum', 'Tomorrow', 'Buy <b>milk</b>'].map(async (words) => {
+        const { x, y } = await page.getByText(words).boundingBox();
+        return words === 'Tomorrow' ? y : [x, y];
+      }),
+    );
+  const early = await places();
+
+  release();
+  await expect(app.button('Start now Call mum')).toBeVisible();
+  expect(await places()).toEqual(early);
+});
+
 test('typing carries on from the first field into the real one', async ({
   app,
   page,

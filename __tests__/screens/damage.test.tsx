@@ -13,7 +13,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '../../src/domain/time/durations';
 import { launchedDevice, settle } from '../support/device';
 import { andSettle, heading, openApp, press, start } from '../support/screens';
 
-const PAGE = 4096;
+const PAGE = 16384;
 const DAMAGED = 'Your data is damaged or missing';
 
 let folder, path, device;

@@ -34,10 +34,10 @@ function table<Row>(
   const updates = columns
     .filter((column) => column !== 'id')
     .map((column) => `${column} = excluded.${column}`);
-  // Each row is parsed once, not once a column. OR FAIL spares a journal for the statement, since any error rolls back the whole transaction.
+  // OFFSET has each row parsed once, not once a column. OR FAIL spares a journal for the statement, since any error rolls back the whole transaction.
   const insert = `INSERT OR FAIL INTO ${name} (${columns})
-    WITH sent (row) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
-    SELECT ${columns.map((_, index) => `row ->> '$[${index}]'`)} FROM sent`;
+    SELECT ${columns.map((_, index) => `row ->> '$[${index}]'`)}
+    FROM (SELECT jsonb(value) AS row FROM json_each(?) LIMIT -1 OFFSET 0)`;
   const upsert = `${insert} WHERE true ON CONFLICT (id) DO UPDATE SET ${updates}`;
   const writer =
     (statement: string): Table<Row>['save'] =>

@@ -3,14 +3,15 @@ import { motion, opacity, size } from '../theme/metrics';
 import { FONT_FILES } from '../theme/typography';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- how Metro takes assets */
-/** A tenth of the size. A page fetches a whole font only for a letter outside these. */
+/** A tenth of the size. A page fetches a whole font only for one of its other letters. */
 const LATIN_FILES: typeof FONT_FILES = {
   Inter: require('../../assets/fonts/Inter_400Regular.latin.woff2'),
   InterSemiBold: require('../../assets/fonts/Inter_600SemiBold.latin.woff2'),
   SpaceGrotesk: require('../../assets/fonts/SpaceGrotesk_500Medium.latin.woff2'),
 };
 const LATIN = 'U+0-FF, U+152-153, U+2000-206F, U+20AC';
-const NOT_LATIN = 'U+100-151, U+154-1FFF, U+2070-20AB, U+20AD-FFFF';
+const THE_REST =
+  'U+100-151, U+154-52F, U+1D00-1FFF, U+2070-20AB, U+20AD-2E7F, U+A640-A7FF';
 
 const fontFaces = (files: typeof FONT_FILES, range: string) =>
   Object.entries(files)
@@ -22,7 +23,7 @@ const fontFaces = (files: typeof FONT_FILES, range: string) =>
 
 export function addPageStyles(): void {
   document.head.appendChild(document.createElement('style')).textContent = `
-    ${fontFaces(FONT_FILES, NOT_LATIN)}
+    ${fontFaces(FONT_FILES, THE_REST)}
     ${fontFaces(LATIN_FILES, LATIN)}
     :focus-visible:not(textarea) { outline: ${size.outline}px solid ${color.running}; outline-offset: ${size.outline}px }
     [data-pressable] { touch-action: manipulation; user-select: none; -webkit-user-select: none }

@@ -16,8 +16,7 @@ import { Text } from '../../ui/Text';
 import { VirtualList } from '../../ui/VirtualList';
 import type { ListHandle } from '../../ui/VirtualList.types';
 import { BacklogRow } from './BacklogRow';
-
-const isDated = (task?: Task) => task && task.dueAt !== null;
+import { isDated, startsSection } from './sections';
 
 export function BacklogList(): ReactNode {
   const backlog = useStoreState(({ workspace }) => workspace.backlog);
@@ -25,12 +24,7 @@ export function BacklogList(): ReactNode {
   const [pasted] = useDraft('pasted');
   const litIndex = backlog.findIndex(({ id }) => id === highlighted?.taskId);
   const sectionStarts = useMemo(
-    () =>
-      new Set(
-        backlog.filter(
-          (task, index) => isDated(task) !== isDated(backlog[index - 1]),
-        ),
-      ),
+    () => new Set(backlog.filter(startsSection)),
     [backlog],
   );
 
