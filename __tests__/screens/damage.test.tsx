@@ -33,6 +33,14 @@ function spoil(change) {
   return bytes;
 }
 
+async function spoilPart(name) {
+  const [{ rootpage, page_size: size }] = await device.sql.query(
+    'SELECT rootpage, page_size FROM sqlite_schema, pragma_page_size WHERE name = ?',
+    [name],
+  );
+  spoil((bytes) => bytes.fill(0xff, (rootpage - 1) * size, rootpage * size));
+}
+
 beforeEach(async () => {
   folder = mkdtempSync(join(tmpdir(), 'timer-'));
   path = join(folder, 'tasks.db');
@@ -125,11 +133,8 @@ test('a saved copy can be restored over a damaged file, which is kept whole and 
 });
 
 test('damage in old sessions is told when first met, and starting afresh asks first', async () => {
-  const [{ rootpage }] = await device.sql.query(
-    "SELECT rootpage FROM sqlite_schema WHERE name = 'sessions'",
-  );
   await device.wait(8 * DAY);
-  spoil((bytes) => bytes.fill(0xff, (rootpage - 1) * PAGE, rootpage * PAGE));
+  await spoilPart('sessions');
   await openApp(device);
   if (!screen.queryByText(DAMAGED))
     await andSettle(() => device.act('saveCopy'));
@@ -208,11 +213,7 @@ test('a restore over a damaged file that cannot be written leaves every way out 
 describe('with no safety copy, as after the first release', () => {
   async function openWithDamaged(part) {
     spoil(() => readFileSync(join(__dirname, '../fixtures/version-1.db')));
-    const [{ rootpage }] = await device.sql.query(
-      'SELECT rootpage FROM sqlite_schema WHERE name = ?',
-      [part],
-    );
-    spoil((bytes) => bytes.fill(0xff, (rootpage - 1) * PAGE, rootpage * PAGE));
+    await spoilPart(part);
     rmSync(join(folder, safetyCopies()[0]));
     await openApp(device);
     await andSettle(lull);

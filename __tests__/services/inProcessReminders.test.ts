@@ -18,7 +18,9 @@ afterEach(() => reminders.cancel('due.1'));
 
 test('one due in 60 days does not fire early', async () => {
   await reminders.scheduleDue('Taxes', Date.now() + 60 * DAY, 'due.1');
-  jest.advanceTimersByTime(60 * DAY - 1);
+  jest.advanceTimersByTime(HOUR);
+  globalThis.skipTime(60 * DAY - 2 * HOUR);
+  jest.advanceTimersByTime(HOUR - 1);
   expect(show).not.toHaveBeenCalled();
   jest.advanceTimersByTime(1);
   expect(show).toHaveBeenCalledTimes(1);
