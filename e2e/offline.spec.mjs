@@ -28,6 +28,15 @@ const test = base.extend({
   },
 });
 
+async function skipAMinute(page) {
+  // A reminder is armed just after its task shows, and the minute must not pass before that.
+  await page.waitForTimeout(1000);
+  await page.evaluate(() => {
+    const { now } = Date;
+    Date.now = () => now() + 61_000;
+  });
+}
+
 test('after one visit it opens, and restores a copy, with no server', async ({
   site,
   page,
@@ -114,10 +123,7 @@ test('a real notification has buttons, outlives the page, and acts once', async 
   await app.tab('Backlog');
   await app.add('Take meds in 1 minute');
   await expect(app.button('Edit Take meds')).toBeVisible();
-  await page.evaluate(() => {
-    const { now } = Date;
-    Date.now = () => now() + 61_000;
-  });
+  await skipAMinute(page);
   await expect
     .poll(shown)
     .toEqual([['Ready for this?', 'Take meds', 'Done', 'In 15 min']]);
@@ -150,10 +156,7 @@ test('with no page open, a click only opens the app, and a button answers', asyn
 }) => {
   const app = drive(page);
   await app.switchTo('Call');
-  await page.evaluate(() => {
-    const { now } = Date;
-    Date.now = () => now() + 61_000;
-  });
+  await skipAMinute(page);
   const shown = () =>
     context.serviceWorkers()[0].evaluate(async () => {
       const [notification] = await self.registration.getNotifications();
