@@ -62,6 +62,14 @@ test.each(
   Read John 3:16 | 01-06 15:16
   Shop for Black Friday | 01-08 09:00
   Run 5k in 30 minutes | 01-06 14:30
+  Set thermostat at 20 | 01-06 20:00
+  Cap retries at 3 | 01-06 15:00
+  Look at 3 | 01-06 15:00
+  Run a mile in 8 minutes | 01-06 14:08
+  Reply yesterday at 5 | 01-06 17:00
+  Email the man we met on Friday | 01-08 09:00
+  Chase the form I sent them on 2 Feb | 02-02 09:00
+  Write up what we agreed Monday | 01-11 09:00
 `),
 )('"%s" is offered, with its title whole', (typed, expected) => {
   expect(reading(typed)).toMatchObject({ outcome: 'offered', title: typed });
@@ -71,7 +79,7 @@ test.each(
 test.each(
   list(`
   Pay start of next month · Wed 20th collect glasses · Pay 3 days after Friday
-  Pay Friday after next · Call tomorrow after 5 · Call tomorrow 1430
+  Pay Friday after next · Call tomorrow after 5 · Call tomorrow 1430 · Call Bob after 3 on friday
 `),
 )('"%s" is only half understood, so it is not set', (typed) =>
   expect(read(typed)).toBe('offered'),
