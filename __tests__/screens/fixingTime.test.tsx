@@ -42,6 +42,24 @@ async function expectToday(focus) {
   expect(screen.getByLabelText(`Focus time: ${focus}`)).toBeOnTheScreen();
 }
 
+test('a fix sees a switch made since its sheet read the records', async () => {
+  await startAt('2027-01-06T14:00');
+  await closedFor(20 * MINUTE);
+  const { id, startedAt } = device.state().workspace.session;
+  const { actions } = device.runtime;
+  await andSettle(() =>
+    Promise.all([
+      actions.readSurroundings({ sessionId: id }),
+      actions.start('Call'),
+      actions.fixSession(id, { startedAt: startedAt - 5 * MINUTE }),
+    ]),
+  );
+  expect(device.task('Draft report')).toMatchObject({
+    status: 'parked',
+    accumulatedMs: 25 * MINUTE,
+  });
+});
+
 test('a night left on is asked about, and can be dropped', async () => {
   await startAt('2027-01-06T23:00');
   await closedFor(9.5 * HOUR);

@@ -1,4 +1,6 @@
 import { readPast } from '../../db/past';
+import type { Past } from '../../domain/model/past';
+import type { Workspace } from '../../domain/model/workspace';
 import {
   keepSession,
   loadSurroundings,
@@ -24,6 +26,19 @@ export function createFixActions({
   queue,
   store,
 }: ActionTools): FixActions {
+  // Any change to the records makes a new workspace, so until then Save can use what its sheet read.
+  const lastRead = new WeakMap<Workspace, Surroundings | null>();
+
+  async function surroundingsOf(
+    past: Past,
+    sessionId: string,
+  ): Promise<Surroundings | null> {
+    const { workspace } = store.getState();
+    if (lastRead.get(workspace)?.session.id !== sessionId)
+      lastRead.set(workspace, await loadSurroundings(past, sessionId));
+    return lastRead.get(workspace) ?? null;
+  }
+
   return {
     readSurroundings: ({ sessionId, taskId = '' }) =>
       queue(async (sql) => {
@@ -33,14 +48,14 @@ export function createFixActions({
           (await past.sessionsOf([taskId]))
             .sort((a, b) => a.startedAt - b.startedAt)
             .at(-1)?.id;
-        return id ? loadSurroundings(past, id) : null;
+        return id ? surroundingsOf(past, id) : null;
       }),
 
     fixSession(sessionId, fix) {
       let around: Surroundings | null;
       return commit(
         async (_, context) => {
-          around = await loadSurroundings(context.past, sessionId);
+          around = await surroundingsOf(context.past, sessionId);
           return around && planFix(around, fix, context);
         },
         (change) => {
